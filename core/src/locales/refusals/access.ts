@@ -1,0 +1,12 @@
+import type { RefusalTable } from "./table";
+
+// biome-ignore format: a table reads best in rows
+export const accessRefusals = {
+	wrong_passcode: { status: 401, es: "El código no es correcto o ya venció. Revíselo o pida uno nuevo.", en: "The code is wrong or has expired. Check it or ask for a new one." },
+	already_invited: { status: 409, es: "{{email}} ya es parte del personal.", en: "{{email}} is already on the staff." },
+	last_owner: { status: 409, es: "La empresa necesita al menos una persona dueña activa.", en: "The company needs at least one active owner." },
+	invalid_supervisor_pin: { status: 400, es: "El PIN tiene de 4 a 8 dígitos.", en: "A PIN has 4 to 8 digits." },
+	wrong_supervisor_pin: { status: 403, es: "Ese PIN no es de nadie que pueda aprobar esto.", en: "That PIN belongs to no one who can approve this." },
+	discount_over_limit: { status: 403, es: "Un descuento de {{percent}} % supera su límite de {{limit}} %. Hace falta el PIN de un supervisor.", en: "A discount of {{percent}} % is over your limit of {{limit}} %. A supervisor's PIN is needed." },
+	refund_over_limit: { status: 403, es: "Una devolución de {{amount}} supera su límite de {{limit}}. Hace falta el PIN de un supervisor.", en: "A refund of {{amount}} is over your limit of {{limit}}. A supervisor's PIN is needed." },
+} satisfies RefusalTable;

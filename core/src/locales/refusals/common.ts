@@ -1,0 +1,37 @@
+import type { RefusalTable } from "./table";
+
+// biome-ignore format: a table reads best in rows
+export const commonRefusals = {
+	invalid_input: { status: 400, es: "Revise los datos: {{summary}}", en: "Check the input: {{summary}}" },
+	unreadable_request: { status: 400, es: "No se pudo leer la solicitud: {{cause}}", en: "The request could not be read: {{cause}}" },
+	invalid_cursor: { status: 400, es: "La lista cambió. Cárguela de nuevo.", en: "That is not a cursor of this list. Load the list again." },
+	signed_out: { status: 401, es: "Su sesión terminó. Ingrese de nuevo.", en: "Your session has ended. Sign in again." },
+	not_allowed: { status: 403, es: "Su rol no permite esta acción. Pídala a la persona dueña.", en: "Your role does not allow this. Ask the owner." },
+	not_found: { status: 404, es: "Eso ya no existe. Vuelva a la lista.", en: "That does not exist. Go back to the list." },
+	company_missing: { status: 409, es: "Primero registre los datos de la empresa.", en: "Set up the company first." },
+	body_too_large: { status: 413, es: "Los datos superan el límite de {{limitMb}} MB.", en: "The request is over the limit of {{limitMb}} MB." },
+	too_many_requests: { status: 429, es: "Demasiados intentos. Pruebe de nuevo en {{minutes}} min.", en: "Too many tries. Try again in {{minutes}} min." },
+	server_fault: { status: 500, es: "El servidor falló y no guardó nada. Intente de nuevo.", en: "The server failed and saved nothing. Try again." },
+	database_unavailable: { status: 503, es: "La base de datos no responde. Intente de nuevo.", en: "The database is not answering. Try again." },
+	disk_full: { status: 507, es: "El disco del servidor está lleno y no se guardó nada. Libere espacio e intente de nuevo.", en: "The server's disk is full and nothing was saved. Free some space and try again." },
+
+	required: { status: 400, es: "Complete este campo.", en: "This is required." },
+	invalid_value: { status: 400, es: "Este valor no es válido.", en: "This value is not valid." },
+	not_a_number: { status: 400, es: "Escriba un número.", en: "Enter a number." },
+	not_an_option: { status: 400, es: "Elija entre: {{options}}.", en: "Choose one of: {{options}}." },
+	too_short: { status: 400, es: "Escriba al menos {{min}} caracteres.", en: "Enter at least {{min}} characters." },
+	too_long: { status: 400, es: "Use {{max}} caracteres o menos.", en: "Use at most {{max}} characters." },
+	too_few: { status: 400, es: "Agregue al menos {{min}}.", en: "Add at least {{min}}." },
+	too_many: { status: 400, es: "El máximo es {{max}}.", en: "At most {{max}} are allowed." },
+	too_small: { status: 400, es: "Debe ser {{min}} o más.", en: "It must be {{min}} or more." },
+	not_above: { status: 400, es: "Debe ser mayor que {{min}}.", en: "It must be above {{min}}." },
+	too_big: { status: 400, es: "Debe ser {{max}} o menos.", en: "It must be {{max}} or less." },
+	too_many_decimals: { status: 400, es: "Use {{max}} decimales o menos.", en: "Use at most {{max}} decimals." },
+	invalid_date: { status: 400, es: "Escriba una fecha válida.", en: "Enter a valid date." },
+	invalid_email: { status: 400, es: "Escriba un correo como nombre@ejemplo.com.", en: "Enter an email address like name@example.com." },
+	invalid_phone: { status: 400, es: "Escriba un teléfono como 8888-0000.", en: "Enter a phone number like 8888-0000." },
+	invalid_id_number: { status: 400, es: "El número no corresponde al tipo de identificación: física 9 dígitos, jurídica y NITE 10, DIMEX 11 o 12.", en: "The number does not fit the ID type: 9 digits for a person, 10 for a company or NITE, 11 or 12 for DIMEX." },
+	invalid_activity_code: { status: 400, es: "El código de actividad tiene 6 caracteres, como 4752.1.", en: "An activity code has 6 characters, like 4752.1." },
+	invalid_cabys: { status: 400, es: "El código CABYS tiene 13 dígitos.", en: "A CABYS code has 13 digits." },
+	invalid_postal_code: { status: 400, es: "Escriba el código postal de 5 dígitos del distrito, como 20301.", en: "Enter the district's 5-digit postal code, like 20301." },
+} satisfies RefusalTable;

@@ -1,0 +1,5 @@
+import type { RefusalTable } from "./table";
+
+// biome-ignore format: a table reads best in rows
+export const inquiriesRefusals = {
+} satisfies RefusalTable;

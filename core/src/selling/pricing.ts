@@ -1,0 +1,147 @@
+import type { Exemption } from "../api/contacts";
+import type { Line, LineRequest, Totals } from "../api/documents";
+import type { CatalogItem, Pack } from "../api/products";
+import { type Currency, convertAmount, decimal, difference, percentOf, r2, r3, r5, sum } from "../money";
+import { Refusal } from "../refusal";
+import { clip } from "../text";
+import type { Day } from "../time";
+
+export type SellableItem = Pick<
+	CatalogItem,
+	| "id"
+	| "name"
+	| "internalCode"
+	| "cabys"
+	| "unit"
+	| "unitLabel"
+	| "price"
+	| "openPrice"
+	| "taxRatePct"
+	| "packs"
+>;
+
+export interface BasketLine
+	extends Pick<LineRequest, "packId" | "qty" | "discountPct" | "unitPrice" | "description"> {
+	item: SellableItem;
+}
+
+export interface Basket {
+	lines: readonly BasketLine[];
+	discountPct?: number | undefined;
+	exemption?: Exemption | null | undefined;
+	/** Given when the sale is not in the currency of the price list. */
+	conversion?: { from: Currency; to: Currency; usdToCrc: number } | undefined;
+}
+
+export interface PricedBasket extends Totals {
+	lines: Line[];
+	/** The deepest cut on any line, counting lowered prices. A user's limit applies to this. */
+	highestDiscountPct: number;
+}
+
+const MAX_DESCRIPTION = 200;
+
+export const isExemptionValid = (exemption: Exemption, on: Day): boolean =>
+	exemption.date <= on && (!exemption.validUntil || on <= exemption.validUntil);
+
+/** Why a product cannot go on a document, or null if it can. */
+export function saleObstacle(
+	item: SellableItem & Pick<CatalogItem, "archived">,
+): "product_archived" | "product_without_cabys" | "product_without_price" | null {
+	if (item.archived) return "product_archived";
+	if (!item.cabys) return "product_without_cabys";
+	return item.price > 0 || item.openPrice ? null : "product_without_price";
+}
+
+function packOf({ item, packId }: BasketLine): Pack | undefined {
+	const pack = item.packs.find((candidate) => candidate.id === packId);
+	if (packId && !pack) throw new Refusal("unknown_pack", { name: item.name, productId: item.id });
+	return pack;
+}
+
+/** The line's price on the list, in the sale's currency. */
+export function listPriceOf(line: BasketLine, conversion: Basket["conversion"]): number {
+	const price = packOf(line)?.price ?? line.item.price;
+	return conversion ? convertAmount(price, conversion.from, conversion.to, conversion.usdToCrc) : price;
+}
+
+function exemptPointsOf(item: SellableItem, exemption: Basket["exemption"]): number {
+	if (!exemption || (exemption.cabys?.length && !exemption.cabys.includes(item.cabys ?? ""))) return 0;
+	return exemption.points == null
+		? r2(percentOf(item.taxRatePct, exemption.pct ?? 0))
+		: Math.min(item.taxRatePct, r2(exemption.points));
+}
+
+export type LineAmounts = Pick<Line, "gross" | "discount" | "lineTotal" | "tax" | "exempt">;
+
+export function lineAmounts(
+	terms: Pick<Line, "qty" | "unitPrice" | "discountPct" | "taxRatePct" | "exemptPoints">,
+): LineAmounts {
+	const gross = r5(decimal(terms.qty).times(terms.unitPrice));
+	const discount = terms.discountPct && r5(percentOf(gross, terms.discountPct));
+	const lineTotal = difference(gross, discount);
+	const exempt = terms.exemptPoints && r5(percentOf(lineTotal, terms.exemptPoints));
+	const tax = difference(r5(percentOf(lineTotal, terms.taxRatePct)), exempt);
+	return { gross, discount, lineTotal, tax, exempt };
+}
+
+function priceLine(line: BasketLine, basket: Basket): Line {
+	const { item, qty } = line;
+	const pack = packOf(line);
+	const keptPct = percentOf(difference(100, line.discountPct ?? 0), difference(100, basket.discountPct ?? 0));
+	const terms = {
+		qty,
+		unitPrice: line.unitPrice ?? listPriceOf(line, basket.conversion),
+		discountPct: difference(100, keptPct),
+		taxRatePct: item.taxRatePct,
+		exemptPoints: exemptPointsOf(item, basket.exemption),
+	};
+	return {
+		productId: item.id,
+		packId: pack?.id ?? null,
+		internalCode: item.internalCode,
+		description: clip(
+			line.description || (pack ? `${item.name} (${pack.name})` : item.name),
+			MAX_DESCRIPTION,
+		),
+		cabys: item.cabys ?? "",
+		unit: pack ? "Unid" : item.unit,
+		unitLabel: pack ? pack.name : item.unitLabel,
+		baseQty: pack ? r3(decimal(qty).times(pack.qty)) : qty,
+		exemptPct: terms.exemptPoints && r5(decimal(terms.exemptPoints).times(100).div(item.taxRatePct)),
+		...terms,
+		...lineAmounts(terms),
+	};
+}
+
+/** The whole cut from the list price. Two decimals, so that a price typed with tax does not tip over a limit. */
+function depthOfCut(line: BasketLine, priced: Line, basket: Basket): number {
+	if (line.unitPrice === undefined || line.item.openPrice) return priced.discountPct;
+	const listPrice = listPriceOf(line, basket.conversion);
+	if (priced.unitPrice >= listPrice) return priced.discountPct;
+	return r2(
+		decimal(100).minus(decimal(difference(100, priced.discountPct)).times(priced.unitPrice).div(listPrice)),
+	);
+}
+
+export function totalsOf(lines: readonly LineAmounts[]): Totals {
+	const subtotal = sum(lines.map((line) => line.gross));
+	const discountTotal = sum(lines.map((line) => line.discount));
+	const taxTotal = sum(lines.map((line) => line.tax));
+	const exemptTotal = sum(lines.map((line) => line.exempt));
+	return { subtotal, discountTotal, taxTotal, exemptTotal, total: sum([subtotal, -discountTotal, taxTotal]) };
+}
+
+/** The one place where a sale is priced, for the screen and for the server. */
+export function priceBasket(basket: Basket): PricedBasket {
+	let highestDiscountPct = 0;
+	const lines = basket.lines.map((line) => {
+		const priced = priceLine(line, basket);
+		highestDiscountPct = Math.max(highestDiscountPct, depthOfCut(line, priced, basket));
+		return priced;
+	});
+	return { lines, highestDiscountPct, ...totalsOf(lines) };
+}
+
+/** What the customer pays for a line. */
+export const lineTotalWithTax = (line: LineAmounts): number => sum([line.lineTotal, line.tax]);
