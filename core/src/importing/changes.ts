@@ -1,0 +1,52 @@
+import type { Product, ProductChanges } from "../api/products";
+import { barcodeKey } from "../catalog/codes";
+import { priceWithoutTax } from "../money";
+import type { TaxRate } from "../units";
+import type { RowValues } from "./cells";
+
+export const DEFAULT_TAX_RATE: TaxRate = 13;
+
+/** What a row sets on a product: only what differs from it. A price or cost of 0 overwrites nothing. */
+export function changesOf(
+	values: RowValues,
+	product: Product | undefined,
+	pricesIncludeTax: boolean,
+): ProductChanges {
+	const { internalCode: _code, stock: _stock, price, cost, packs, ...stated } = values;
+	const changes: ProductChanges = stated;
+	const rate = values.taxRatePct ?? product?.taxRatePct ?? DEFAULT_TAX_RATE;
+	if (price) changes.price = pricesIncludeTax ? priceWithoutTax(price, rate) : price;
+	if (cost) changes.cost = cost;
+	// A pack keeps its id, which parked sales and quotes refer to.
+	if (packs)
+		changes.packs = packs.map((pack) => ({
+			id: product?.packs.find(({ name }) => name === pack.name)?.id,
+			...pack,
+		}));
+	if (!product) return changes;
+	if (values.unit && values.unit !== product.unit) changes.unitLabel ??= null;
+	if (values.barcode && !values.extraBarcodes) {
+		const key = barcodeKey(values.barcode);
+		if (product.extraBarcodes.some((code) => barcodeKey(code) === key)) delete changes.barcode;
+	}
+	for (const field of Object.keys(changes) as (keyof ProductChanges)[]) {
+		if (JSON.stringify(changes[field]) === JSON.stringify(product[field])) delete changes[field];
+	}
+	return changes;
+}
+
+/** The row without the barcodes that `refuse` turns down. It is asked once for each, in the row's order. */
+export function withoutBarcodes<Values extends RowValues>(
+	values: Values,
+	refuse: (barcode: string) => boolean,
+): Values {
+	const kept = { ...values };
+	if (kept.barcode && refuse(kept.barcode)) delete kept.barcode;
+	if (kept.extraBarcodes) kept.extraBarcodes = kept.extraBarcodes.filter((code) => !refuse(code));
+	if (kept.extraBarcodes?.length === 0) delete kept.extraBarcodes;
+	if (kept.packs)
+		kept.packs = kept.packs.map((pack) =>
+			pack.barcode && refuse(pack.barcode) ? { ...pack, barcode: null } : pack,
+		);
+	return kept;
+}

@@ -1,0 +1,59 @@
+import { type Cell, withoutNoise } from "./sheet";
+
+export const decimalMarks = ["comma", "point"] as const;
+export type DecimalMark = (typeof decimalMarks)[number];
+
+// A "?" is what a file saved in Windows-1252 keeps of the colón sign.
+const CURRENCY = /^(?:[₡¢?$]|US\$|CRC|USD)\s*|\s*(?:[₡¢$]|CRC|USD|colones)$/gi;
+
+const spelling = (mark: string, groups: string): RegExp =>
+	new RegExp(
+		`^[+-]?(?:[1-9]\\d{0,2}([${groups}\\s'’])\\d{3}(?:\\1\\d{3})*|\\d+|(?=[${mark}]\\d))(?:[${mark}]\\d*)?(?:e[+-]?\\d+)?$`,
+		"i",
+	);
+
+const spellings: Record<DecimalMark, RegExp> = { comma: spelling(",", "."), point: spelling(".", ",") };
+
+/** The value of a cell if its decimal mark is `mark`, or null if it cannot be read that way. */
+export function readAs(text: string, mark: DecimalMark): number | null {
+	const bare = text.replace(CURRENCY, "").replace("−", "-");
+	if (!spellings[mark].test(bare)) return null;
+	return Number(
+		mark === "comma" ? bare.replace(/[.\s'’]/g, "").replace(",", ".") : bare.replace(/[,\s'’]/g, ""),
+	);
+}
+
+export interface NumberStyle {
+	/** The one mark that the column's own values prove, if there is one. */
+	mark: DecimalMark | null;
+	/** The position of the first value, such as `1.250`, that depends on the mark; -1 if none does. */
+	firstAmbiguous: number;
+}
+
+export function findNumberStyle(cells: readonly (Cell | undefined)[]): NumberStyle {
+	const proven = new Set<DecimalMark>();
+	let firstAmbiguous = -1;
+	cells.forEach((cell, index) => {
+		if (typeof cell !== "string" || !/[.,]/.test(cell)) return;
+		const [comma, point] = [readAs(cell, "comma"), readAs(cell, "point")];
+		if (comma === point) return;
+		if (comma === null) proven.add("point");
+		else if (point === null) proven.add("comma");
+		else if (firstAmbiguous < 0) firstAmbiguous = index;
+	});
+	const [mark = null] = proven.size === 1 ? proven : [];
+	return { mark, firstAmbiguous };
+}
+
+/** `mark` decides only values that could be read both ways. */
+export function readNumber(cell: Cell, mark: DecimalMark): number | null {
+	if (typeof cell !== "string") return typeof cell === "number" ? withoutNoise(cell) : null;
+	const value = readAs(cell, mark) ?? readAs(cell, mark === "comma" ? "point" : "comma");
+	return value === null || !Number.isFinite(value) ? null : withoutNoise(value);
+}
+
+/** With a decimal comma, and never exactly three decimals, which could be taken for thousands. */
+export const writeNumber = (value: number): string =>
+	String(value)
+		.replace(".", ",")
+		.replace(/,\d{3}$/, "$&0");

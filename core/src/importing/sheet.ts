@@ -1,0 +1,23 @@
+/** Text as it was saved, or a workbook's typed value. An empty cell is `""`. */
+export type Cell = string | number | Date;
+
+export interface Sheet {
+	name: string;
+	/** `rows[0]` is the spreadsheet's row 1. Empty rows are kept, so that numbers match what people see. */
+	rows: Cell[][];
+}
+
+export const MAX_SHEET_ROWS = 200_000;
+export const MAX_SHEET_MB = 50;
+
+/** A workbook shows 15 digits; the rest is floating-point noise. */
+export const withoutNoise = (value: number): number => Number(value.toPrecision(15));
+
+export function cellText(cell: Cell | undefined): string {
+	if (typeof cell === "number") return String(withoutNoise(cell));
+	return cell instanceof Date ? cell.toISOString().slice(0, 10) : (cell ?? "");
+}
+
+/** `A`, `B`, … `AA`, from a position that starts at 0. */
+export const columnLetter = (index: number): string =>
+	(index < 26 ? "" : columnLetter(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
