@@ -4,8 +4,9 @@ import { type Authority, authorityChange } from "./hacienda/authority";
 import { credentialsQuery, issueCredentials } from "./hacienda/credentials";
 import { detailOf } from "./hacienda/reply";
 import type { Mailbox } from "./mail/mailbox";
+import { describeJob, type Printer, printerModes } from "./printer/printer";
 
-export type StandIns = { authority: Authority; mailbox: Mailbox };
+export type StandIns = { authority: Authority; mailbox: Mailbox; printer: Printer };
 
 const upOrDown = z.enum(["up", "down"]);
 const ratesChange = z.strictObject({ mode: upOrDown, usdToCrc: z.number().positive() }).partial();
@@ -13,6 +14,7 @@ const mailChange = z.strictObject({
 	mode: upOrDown.default("up"),
 	refuse: z.array(z.string().toLowerCase()).max(1000).default([]),
 });
+const printerChange = z.strictObject({ mode: z.enum(printerModes) });
 const mailQuery = z.object({ to: z.string().optional() });
 const attachmentPath = z.object({ id: z.coerce.number(), index: z.coerce.number() });
 
@@ -28,7 +30,7 @@ function download(reply: FastifyReply, filename: string, type: string, bytes: Bu
 		.send(bytes);
 }
 
-export function controlRoutes(app: FastifyInstance, { authority, mailbox }: StandIns): void {
+export function controlRoutes(app: FastifyInstance, { authority, mailbox, printer }: StandIns): void {
 	const authorityState = (): object => ({ ...authority.settings, ...authority.counts });
 
 	app.get("/credentials", (request) =>
@@ -74,5 +76,11 @@ export function controlRoutes(app: FastifyInstance, { authority, mailbox }: Stan
 			"application/octet-stream",
 			Buffer.from(attachment.base64, "base64"),
 		);
+	});
+
+	app.get("/prints", () => ({ items: printer.jobs.newestFirst().map(describeJob) }));
+	app.put("/printer", async (request) => {
+		await printer.switchTo(printerChange.parse(request.body).mode);
+		return { mode: printer.mode };
 	});
 }

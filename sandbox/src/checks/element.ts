@@ -1,7 +1,17 @@
-import { XmlElement } from "libxml2-wasm";
+import { XmlDocument, XmlElement } from "libxml2-wasm";
 
 /** A plain copy of an XML element: cheap to read many times, and valid after its document is freed. */
 export type Element = { name: string; text: string; children: Element[] };
+
+/** Parses a file for the length of `use`, then frees it: libxml2's memory is outside the garbage collector. */
+export function withXml<Result>(file: Buffer, use: (xml: XmlDocument) => Result): Result {
+	const xml = XmlDocument.fromBuffer(file);
+	try {
+		return use(xml);
+	} finally {
+		xml.dispose();
+	}
+}
 
 export function childElements(parent: XmlElement): XmlElement[] {
 	const elements: XmlElement[] = [];

@@ -1,28 +1,11 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
-import { z } from "zod";
 import { costaRicanTime, minute, second } from "../clock";
 import { type Authority, dropConnection } from "./authority";
 import { replyXml } from "./reply";
+import { type Submission, submissionSchema } from "./submission";
 import { judge } from "./verdict";
 
 const path = "/recepcion/v1/recepcion";
-
-const party = z.object({
-	tipoIdentificacion: z.string().regex(/^0[1-6]$/),
-	numeroIdentificacion: z.string().min(1).max(20),
-});
-const submissionSchema = z.object({
-	clave: z.string().regex(/^[a-zA-Z0-9]{50}$/),
-	fecha: z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d/),
-	emisor: party,
-	receptor: party.optional(),
-	consecutivoReceptor: z
-		.string()
-		.regex(/^\d{20}$/)
-		.optional(),
-	comprobanteXml: z.base64().min(1),
-});
-export type Submission = z.output<typeof submissionSchema>;
 
 /** Hacienda gives the reason in a header and sends no body. */
 function badRequest(reply: FastifyReply, cause: string): FastifyReply {

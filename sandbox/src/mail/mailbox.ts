@@ -44,6 +44,7 @@ export class Mailbox {
 		name: "sandbox",
 		size: largestMail,
 		disableReverseLookup: true,
+		greetingDelay: 0,
 		disabledCommands: ["STARTTLS"],
 		authOptional: true,
 		allowInsecureAuth: true,
