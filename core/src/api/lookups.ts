@@ -19,12 +19,22 @@ const taxpayerSchema = z.object({
 });
 export type Taxpayer = z.output<typeof taxpayerSchema>;
 
+const exemptionRecordSchema = z.object({ holderIdNumber: z.string(), exemption: exemptionSchema });
+export type ExemptionRecord = z.output<typeof exemptionRecordSchema>;
+
 const cabysEntrySchema = z.object({
 	code: z.string(),
 	description: z.string(),
 	taxRatePct: z.literal(taxRates).nullable(),
 });
 export type CabysEntry = z.output<typeof cabysEntrySchema>;
+
+const cabysCatalogueSchema = z.object({
+	/** 0 until the owner loads a file. */
+	count: z.number(),
+	loadedAt: z.string().nullable(),
+});
+export type CabysCatalogueState = z.output<typeof cabysCatalogueSchema>;
 
 export const lookupRoutes = {
 	rate: route({
@@ -48,7 +58,7 @@ export const lookupRoutes = {
 		summary: "An exemption by its number, from Hacienda",
 		access: "attend",
 		query: z.object({ number: text(40, 3) }),
-		reply: z.object({ holderIdNumber: z.string(), exemption: exemptionSchema }),
+		reply: exemptionRecordSchema,
 	}),
 	cabys: route({
 		method: "GET",
@@ -57,5 +67,21 @@ export const lookupRoutes = {
 		access: "attend",
 		query: pageQuery.pick({ limit: true }).extend({ q: text(100, 3) }),
 		reply: pageOf(cabysEntrySchema),
+	}),
+	cabysCatalogue: route({
+		method: "GET",
+		path: "/lookups/cabys/catalogue",
+		summary: "How many CABYS codes were loaded from a file, and when",
+		access: "manage",
+		reply: cabysCatalogueSchema,
+	}),
+	loadCabysCatalogue: route({
+		method: "PUT",
+		path: "/lookups/cabys/catalogue",
+		summary:
+			"Replace the CABYS catalogue with a CSV or XLSX file. Searches then need no connection to Hacienda",
+		access: "manage",
+		uploadMb: 30,
+		reply: cabysCatalogueSchema,
 	}),
 };
