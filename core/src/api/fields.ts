@@ -106,4 +106,4 @@ export interface Page<Item> {
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
 	z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
-export const done = z.object({ ok: z.literal(true) });
+export const done = z.object({ ok: z.boolean() });

@@ -1,4 +1,4 @@
-import type { CatalogItem } from "../api/products";
+import type { CatalogItem, StockFilter } from "../api/products";
 import { difference } from "../money";
 
 export type StockLevel = "in" | "low" | "out";
@@ -16,3 +16,14 @@ export const isBelowMinimum = (item: Pick<CatalogItem, "stock" | "minStock" | "i
 /** On hand, less what is held for customers. */
 export const availableStock = (item: Pick<CatalogItem, "stock" | "held">): number =>
 	item.held ? difference(item.stock, item.held) : item.stock;
+
+/** What the category and stock chips leave in a list; undefined when they leave everything. */
+export function itemFilter(by: {
+	category?: string;
+	stock?: StockFilter;
+}): ((item: CatalogItem) => boolean) | undefined {
+	if (!by.category && !by.stock) return undefined;
+	return (item) =>
+		(!by.category || item.category === by.category) &&
+		(!by.stock || (by.stock === "low" ? isBelowMinimum(item) : stockLevel(item) === "out"));
+}

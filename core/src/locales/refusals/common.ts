@@ -4,6 +4,7 @@ import type { RefusalTable } from "./table";
 export const commonRefusals = {
 	invalid_input: { status: 400, es: "Revise los datos: {{summary}}", en: "Check the input: {{summary}}" },
 	unreadable_request: { status: 400, es: "No se pudo leer la solicitud: {{cause}}", en: "The request could not be read: {{cause}}" },
+	file_missing: { status: 400, es: "El archivo está vacío. Elija otro.", en: "The file is empty. Send it as the raw body, as application/octet-stream." },
 	invalid_cursor: { status: 400, es: "La lista cambió. Cárguela de nuevo.", en: "That is not a cursor of this list. Load the list again." },
 	signed_out: { status: 401, es: "Su sesión terminó. Ingrese de nuevo.", en: "Your session has ended. Sign in again." },
 	not_allowed: { status: 403, es: "Su rol no permite esta acción. Pídala a la persona dueña.", en: "Your role does not allow this. Ask the owner." },

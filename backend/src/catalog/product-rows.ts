@@ -1,0 +1,83 @@
+import type { CatalogItem } from "@pos/core/api/products";
+import { codeKey } from "@pos/core/catalog/codes";
+import type { Insertable, Selectable } from "kysely";
+import type { Db } from "../db/database";
+import { inChunks, readAmount, readQuantity, storeAmount, storeFlag, storeQuantity } from "../db/stored";
+import type { Tables } from "../db/tables/all";
+
+export type StoredProduct = CatalogItem & { cost: number };
+
+/** What a form or an import may set. */
+export type ProductDefinition = Omit<StoredProduct, "stock" | "held" | "quantitySold">;
+
+// Nearly every product has neither packs nor extra barcodes; they share one list.
+const NONE: never[] = [];
+const readList = <Entry>(json: string): Entry[] => (json === "[]" ? NONE : JSON.parse(json));
+
+export function toProduct(row: Selectable<Tables["products"]>): StoredProduct {
+	return {
+		id: row.id,
+		name: row.name,
+		internalCode: row.internalCode,
+		barcode: row.barcode,
+		extraBarcodes: readList(row.extraBarcodes),
+		cabys: row.cabys,
+		unit: row.unit,
+		unitLabel: row.unitLabel,
+		price: readAmount(row.price),
+		openPrice: row.openPrice === 1,
+		taxRatePct: row.taxRatePct,
+		packs: readList(row.packs),
+		category: row.category,
+		location: row.location,
+		supplierId: row.supplierId,
+		stock: readQuantity(row.stock),
+		held: readQuantity(row.held),
+		quantitySold: readQuantity(row.sold),
+		minStock: readQuantity(row.minStock),
+		isService: row.isService === 1,
+		hidden: row.hidden === 1,
+		archived: row.archived === 1,
+		cost: readAmount(row.cost),
+	};
+}
+
+export function toRow(product: ProductDefinition, version: number): Insertable<Tables["products"]> {
+	return {
+		id: product.id,
+		version,
+		codeKey: codeKey(product.internalCode),
+		internalCode: product.internalCode,
+		name: product.name,
+		barcode: product.barcode,
+		extraBarcodes: JSON.stringify(product.extraBarcodes),
+		cabys: product.cabys,
+		unit: product.unit,
+		unitLabel: product.unitLabel,
+		price: storeAmount(product.price),
+		openPrice: storeFlag(product.openPrice),
+		taxRatePct: product.taxRatePct,
+		cost: storeAmount(product.cost),
+		packs: JSON.stringify(product.packs),
+		category: product.category,
+		location: product.location,
+		supplierId: product.supplierId,
+		minStock: storeQuantity(product.minStock),
+		isService: storeFlag(product.isService),
+		hidden: storeFlag(product.hidden),
+		archived: storeFlag(product.archived),
+	};
+}
+
+export const withoutCost = ({ cost, ...item }: StoredProduct): CatalogItem => item;
+
+/** The products as the database has them now, by id. Unknown ids are left out. */
+export async function loadProducts(db: Db, ids: readonly string[]): Promise<Map<string, StoredProduct>> {
+	const products = new Map<string, StoredProduct>();
+	for (const chunk of inChunks([...new Set(ids)])) {
+		for (const row of await db.selectFrom("products").selectAll().where("id", "in", chunk).execute()) {
+			products.set(row.id, toProduct(row));
+		}
+	}
+	return products;
+}

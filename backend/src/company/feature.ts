@@ -1,0 +1,61 @@
+import { randomUUID } from "node:crypto";
+import {
+	type Company,
+	type CompanyReply,
+	type companyInputSchema,
+	companyRoutes,
+} from "@pos/core/api/company";
+import { Refusal } from "@pos/core/refusal";
+import type { z } from "zod";
+import type { Tx } from "../db/database";
+import { found } from "../http/errors";
+import type { Feature } from "../http/feature";
+import { currentCompany, findCompany, publicUrlOf, requireCompany, saveCompany } from "./company";
+import { readLogo, replaceLogo, toLogo } from "./logo";
+
+const firstSettings = {
+	cashRounding: 10,
+	storefrontEnabled: true,
+	logoFileId: null,
+	branch: "001",
+	terminal: "00001",
+	env: "sandbox",
+	signingKeyExpiresAt: null,
+} as const;
+
+async function setUpCompany(tx: Tx, input: z.output<typeof companyInputSchema>): Promise<Company> {
+	const before = await findCompany(tx.db);
+	if (before?.env === "production") {
+		for (const field of ["idNumber", "currency"] as const) {
+			if (before[field] !== input[field]) throw new Refusal("fixed_once_live", { field });
+		}
+	}
+	return saveCompany(tx, {
+		id: randomUUID(),
+		...firstSettings,
+		...before,
+		...input,
+		tradeName: input.tradeName ?? null,
+		// A key signs for one ID only.
+		signingKeyExpiresAt: before?.idNumber === input.idNumber ? before.signingKeyExpiresAt : null,
+	});
+}
+
+export const company: Feature = ({ context, handle }) => {
+	const { database } = context;
+	const toReply = (saved: Company): CompanyReply => ({ ...saved, publicUrl: publicUrlOf(context, saved) });
+
+	handle(companyRoutes.get, async () => toReply(requireCompany(await currentCompany(context))));
+	handle(companyRoutes.save, async ({ body }) =>
+		toReply(await database.write((tx) => setUpCompany(tx, body))),
+	);
+	handle(companyRoutes.setLogo, async ({ file }) =>
+		toReply(await database.write((tx) => replaceLogo(tx, toLogo(file)))),
+	);
+	handle(companyRoutes.removeLogo, async () => toReply(await database.write((tx) => replaceLogo(tx, null))));
+	handle(companyRoutes.logo, async ({ reply }) => {
+		const { bytes, contentType } = found(await readLogo(database.read, await currentCompany(context)));
+		reply.header("cache-control", "public, max-age=3600").header("x-content-type-options", "nosniff");
+		return { content: bytes, contentType };
+	});
+};

@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+import type { Company } from "@pos/core/api/company";
+import { Refusal } from "@pos/core/refusal";
+import type { Db, Tx } from "../db/database";
+import { readCompany, saveCompany } from "./company";
+
+export interface Logo {
+	contentType: string;
+	bytes: Buffer;
+}
+
+const signatures = { "image/png": "89504e470d0a1a0a", "image/jpeg": "ffd8ff" };
+
+export function toLogo(bytes: Buffer): Logo {
+	const start = bytes.toString("hex", 0, 8);
+	const contentType = Object.entries(signatures).find(([, signature]) => start.startsWith(signature))?.[0];
+	if (!contentType) throw new Refusal("not_an_image", { field: "logo" });
+	return { contentType, bytes };
+}
+
+export async function readLogo(
+	db: Db,
+	company: Pick<Company, "logoFileId"> | null,
+): Promise<Logo | undefined> {
+	if (!company?.logoFileId) return undefined;
+	return db
+		.selectFrom("files")
+		.select(["contentType", "bytes"])
+		.where("id", "=", company.logoFileId)
+		.executeTakeFirst();
+}
+
+export async function replaceLogo(tx: Tx, logo: Logo | null): Promise<Company> {
+	const company = await readCompany(tx.db);
+	if (company.logoFileId) await tx.db.deleteFrom("files").where("id", "=", company.logoFileId).execute();
+	const id = randomUUID();
+	if (logo)
+		await tx.db
+			.insertInto("files")
+			.values({ id, ...logo })
+			.execute();
+	return saveCompany(tx, { ...company, logoFileId: logo && id });
+}

@@ -1,0 +1,37 @@
+import { contactRoutes } from "@pos/core/api/contacts";
+import { foldText } from "@pos/core/text";
+import { sql } from "kysely";
+import { contains } from "../db/contains";
+import { readCursor, textKey, toPage } from "../db/paging";
+import { found } from "../http/errors";
+import type { Feature } from "../http/feature";
+import { createContact, findContact, toContact, updateContact } from "./contacts";
+
+export const contacts: Feature = ({ context: { database }, handle }) => {
+	handle(contactRoutes.list, async ({ query }) => {
+		const after = readCursor(query.cursor, textKey);
+		let select = database.read.selectFrom("contacts").selectAll();
+		if (query.kind) select = select.where("kind", "=", query.kind);
+		if (after)
+			select = select.where(
+				sql<boolean>`("searchText", id) > (select "searchText", id from contacts where id = ${after})`,
+			);
+		// IDs and phones are stored without the hyphens that people type.
+		for (const word of foldText(query.q ?? "")
+			.replace(/(\d)-(?=\d)/g, "$1")
+			.match(/\S+/g) ?? []) {
+			select = select.where(contains("searchText", word));
+		}
+		const rows = await select
+			.orderBy("searchText")
+			.orderBy("id")
+			.limit(query.limit + 1)
+			.execute();
+		return toPage(rows, query.limit, (row) => row.id, toContact);
+	});
+	handle(contactRoutes.get, async ({ params }) => found(await findContact(database.read, params.id)));
+	handle(contactRoutes.create, ({ body }) => database.write((tx) => createContact(tx, body)));
+	handle(contactRoutes.update, ({ params, body }) =>
+		database.write((tx) => updateContact(tx, params.id, body)),
+	);
+};

@@ -1,0 +1,54 @@
+import { join } from "node:path";
+import type { Config } from "../config";
+import type { Db, Engine, Signal } from "./engine";
+import { openPostgres } from "./postgres";
+import { openSqlite, SQLITE_FILE } from "./sqlite";
+import { type Tx, WriteQueue } from "./write-queue";
+
+export type { Db, Tx };
+
+export interface Database {
+	engine: Engine;
+	/** Committed data only. Inside `write`, read through `tx.db`. */
+	read: Db;
+	/**
+	 * The only way to change data. No other write runs meanwhile, in any process, so what `work` reads stays true
+	 * until it ends. It must be short, and wait for nothing but `tx.db`.
+	 */
+	write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+	/** The write that announced the signal is answered only after the listener's promise settles. */
+	onSignal(signal: Signal, listener: () => unknown): void;
+	close(): Promise<void>;
+}
+
+type Settings = Pick<Config, "dataDir" | "databaseUrl" | "clock" | "log">;
+
+export async function openDatabase({ dataDir, databaseUrl, clock, log }: Settings): Promise<Database> {
+	const engine = databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(join(dataDir, SQLITE_FILE));
+	const listeners: { signal: Signal; listener: () => unknown }[] = [];
+
+	async function tell(signals: Signal[] | "all"): Promise<void> {
+		const told = listeners.filter(({ signal }) => signals === "all" || signals.includes(signal));
+		for (const outcome of await Promise.allSettled(told.map(async ({ listener }) => listener()))) {
+			if (outcome.status === "rejected") log.error({ err: outcome.reason }, "a change listener failed");
+		}
+	}
+
+	const queue = new WriteQueue(engine, clock, tell);
+	try {
+		await engine.subscribe(tell);
+	} catch (error) {
+		await engine.close();
+		throw error;
+	}
+	return {
+		engine,
+		read: engine.reader,
+		write: (work) => queue.add(work),
+		onSignal: (signal, listener) => void listeners.push({ signal, listener }),
+		async close() {
+			await queue.idle();
+			await engine.close();
+		},
+	};
+}

@@ -1,0 +1,1 @@
+export type DocumentsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ExpensesTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type InquiriesTables = Record<never, never>;

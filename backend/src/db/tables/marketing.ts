@@ -1,0 +1,1 @@
+export type MarketingTables = Record<never, never>;

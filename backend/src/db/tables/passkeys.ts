@@ -1,0 +1,1 @@
+export type PasskeysTables = Record<never, never>;

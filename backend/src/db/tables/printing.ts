@@ -1,0 +1,1 @@
+export type PrintingTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PurchasesTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SuppliersTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TaxTables = Record<never, never>;

@@ -1,0 +1,121 @@
+import { type MovementKind, sellingKinds } from "@pos/core/catalog/movements";
+import { Refusal } from "@pos/core/refusal";
+import { sql } from "kysely";
+import { reserveVersions } from "../catalog/changes";
+import type { Tx } from "../db/database";
+import { type Flag, inChunks, readQuantity, storeQuantity } from "../db/stored";
+
+export interface Movement {
+	productId: string;
+	kind: MovementKind;
+	/** Signed, in the product's own unit. */
+	qty: number;
+}
+
+export interface Cause {
+	userId: string;
+	/** The document, purchase, count or adjustment. It keeps the products from being deleted. */
+	causeId?: string;
+	reason?: string | null;
+	occurredAt?: number;
+}
+
+export interface StockAfter {
+	stock: number;
+	held: number;
+	isService: boolean;
+}
+
+interface Totals {
+	stock: number;
+	sold: number;
+	held: number;
+}
+
+type TotalsRow = { id: string; stock: number; held: number; isService: Flag };
+
+/** The only statement that changes a product's running totals. Everything here is in stored units. */
+async function addToTotals(
+	tx: Tx,
+	changes: Map<string, Totals>,
+	onPaper: boolean,
+): Promise<Map<string, TotalsRow>> {
+	const after = new Map<string, TotalsRow>();
+	if (changes.size === 0) return after;
+	let version = await reserveVersions(tx, changes.size);
+	for (const chunk of inChunks([...changes])) {
+		const values = chunk.map(
+			([id, { stock, sold, held }]) =>
+				sql`(${id}, cast(${stock} as bigint), cast(${sold} as bigint), cast(${held} as bigint), cast(${version++} as bigint))`,
+		);
+		const { rows } = await sql<TotalsRow>`
+			with changes (product, "addStock", "addSold", "addHeld", "newVersion") as (values ${sql.join(values)})
+			update products set stock = stock + "addStock" * (1 - "isService"), sold = sold + "addSold",
+				held = held + "addHeld", version = "newVersion" ${sql.raw(onPaper ? `, "onPaper" = 1` : "")}
+			from changes where id = product returning id, stock, held, "isService"`.execute(tx.db);
+		for (const row of rows) after.set(row.id, row);
+	}
+	if (after.size < changes.size) throw new Refusal("unknown_product");
+	return after;
+}
+
+function totalsOf(changes: Map<string, Totals>, productId: string): Totals {
+	const totals = changes.get(productId) ?? { stock: 0, sold: 0, held: 0 };
+	changes.set(productId, totals);
+	return totals;
+}
+
+/** Appends movements and updates the running sums. A service keeps no stock: only its quantity sold changes. */
+export async function moveStock(
+	tx: Tx,
+	cause: Cause,
+	movements: readonly Movement[],
+): Promise<Map<string, StockAfter>> {
+	const changes = new Map<string, Totals>();
+	for (const { productId, kind, qty } of movements) {
+		const totals = totalsOf(changes, productId);
+		totals.stock += storeQuantity(qty);
+		if (sellingKinds.includes(kind)) totals.sold -= storeQuantity(qty);
+	}
+	const after = await addToTotals(tx, changes, cause.causeId !== undefined);
+
+	const balances = new Map<string, number>();
+	for (const [id, row] of after)
+		if (!row.isService) balances.set(id, row.stock - totalsOf(changes, id).stock);
+	const { userId, causeId = null, reason = null, occurredAt = tx.now } = cause;
+	const rows = movements.flatMap(({ productId, kind, qty }) => {
+		const before = balances.get(productId);
+		if (before === undefined) return [];
+		const balance = before + storeQuantity(qty);
+		balances.set(productId, balance);
+		return {
+			productId,
+			kind,
+			qty: storeQuantity(qty),
+			balance,
+			userId,
+			causeId,
+			reason,
+			occurredAt,
+			recordedAt: tx.now,
+		};
+	});
+	for (const chunk of inChunks(rows)) await tx.db.insertInto("movements").values(chunk).execute();
+
+	return new Map(
+		[...after].map(([id, row]) => [
+			id,
+			{ stock: readQuantity(row.stock), held: readQuantity(row.held), isService: row.isService === 1 },
+		]),
+	);
+}
+
+/** Sets stock aside for a customer, or frees it with a negative quantity. It stays on hand, so nothing moves. */
+export async function changeHeld(
+	tx: Tx,
+	holds: readonly { productId: string; qty: number }[],
+): Promise<void> {
+	const changes = new Map<string, Totals>();
+	for (const { productId, qty } of holds) totalsOf(changes, productId).held += storeQuantity(qty);
+	await addToTotals(tx, changes, true);
+}
