@@ -37,6 +37,7 @@ h2{font-size:.9em;text-transform:uppercase;letter-spacing:.04em;color:${colors.b
 .shop{font-size:1.45em;font-weight:700}
 .identity{text-align:right}
 .identity dd{font-weight:600;margin-bottom:.3em}
+.identity dd~dd{font-size:.8em}
 dt,small,.muted{color:${colors.textMuted}}
 small{display:block;font-size:.85em;font-weight:400}
 .notice{margin-top:.8em;padding:.5em .9em;border-radius:6px;background:${tones.warning.fill};color:${tones.warning.text}}

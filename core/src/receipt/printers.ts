@@ -16,10 +16,12 @@ export const printerSchema = z.object({
 	port: z.number().nullable(),
 	templateId: z.string().nullable(),
 	hasDrawer: z.boolean(),
+	/** Prints each new sale without being asked. */
+	automatic: z.boolean(),
 });
 export type Printer = z.output<typeof printerSchema>;
 
-const RAW_PRINTING_PORT = 9100;
+export const RAW_PRINTING_PORT = 9100;
 
 const portSchema = z.coerce.number<string>().int().min(1).max(65_535);
 const hostSchema = z.union([z.ipv4(), z.hostname().regex(/[a-z]/i)]);
@@ -33,7 +35,7 @@ export function parsePrinterAddress(typed: string): { address: string; port: num
 }
 
 export const printerFormSchema = printerSchema
-	.pick({ name: true, kind: true, address: true, templateId: true, hasDrawer: true })
+	.pick({ name: true, kind: true, address: true, templateId: true, hasDrawer: true, automatic: true })
 	.refine(
 		({ kind, address }) => kind !== "ethernet" || parsePrinterAddress(address),
 		because("invalid_printer_address", { field: "address" }),
