@@ -1,0 +1,4 @@
+import { serveInWorker } from "../workers/serve";
+import { prepareLogo } from "./prepare-logo";
+
+serveInWorker(prepareLogo);

@@ -1,0 +1,4 @@
+import { serveInWorker } from "../workers/serve";
+import { renderDocumentPdf } from "./render-pdf";
+
+serveInWorker(renderDocumentPdf);
