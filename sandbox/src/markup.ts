@@ -5,11 +5,13 @@ export class Markup {
 
 type Piece = Markup | string | number | false | undefined | Piece[];
 
+const entities: Record<string, string> = { "&": "&amp;", "<": "&lt;", ">": "&gt;", '"': "&quot;" };
+
 function written(piece: Piece): string {
 	if (piece instanceof Markup) return piece.text;
 	if (Array.isArray(piece)) return piece.map(written).join("");
 	if (piece === false || piece === undefined) return "";
-	return String(piece).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+	return String(piece).replace(/[&<>"]/g, (character) => entities[character] ?? character);
 }
 
 export function markup(literals: TemplateStringsArray, ...pieces: Piece[]): Markup {

@@ -6,6 +6,7 @@ import { receptionRoutes } from "./hacienda/reception";
 import { tokenRoutes } from "./hacienda/tokens";
 import { httpServer, loopback } from "./loopback";
 import { Mailbox } from "./mail/mailbox";
+import { pageRoutes } from "./page/page";
 import { Printer } from "./printer/printer";
 
 export type Sandbox = {
@@ -27,6 +28,7 @@ export async function startSandbox({ port = 0, now = Date.now }: SandboxOptions 
 
 	const controls = httpServer();
 	controlRoutes(controls, { authority, mailbox, printer });
+	pageRoutes(controls, { authority, mailbox, printer });
 	const hacienda = httpServer();
 	tokenRoutes(hacienda, authority);
 	receptionRoutes(hacienda, authority);

@@ -1,5 +1,5 @@
 import type { Finding } from "../checks/finding";
-import { markup } from "../markup";
+import { Markup, markup } from "../markup";
 import type { Received } from "./authority";
 
 const practiceNotice =
@@ -18,6 +18,8 @@ export function replyXml({ key, issuer, receiver, accepted, findings, tax, total
 		markup`
 	<TipoIdentificacionReceptor>${receiver.idType}</TipoIdentificacionReceptor>
 	<NumeroCedulaReceptor>${receiver.idNumber}</NumeroCedulaReceptor>`;
+	// Hacienda leaves the quotes of its rows unescaped.
+	const detail = new Markup(markup`${detailOf(findings)}`.text.replaceAll("&quot;", '"'));
 	return markup`<?xml version="1.0" encoding="UTF-8"?>
 <MensajeHacienda xmlns="https://cdn.comprobanteselectronicos.go.cr/xml-schemas/v4.4/mensajeHacienda">
 	<Clave>${key.slice(0, 50)}</Clave>
@@ -27,7 +29,7 @@ export function replyXml({ key, issuer, receiver, accepted, findings, tax, total
 	${receiver && markup`<NombreReceptor>${receiver.name}</NombreReceptor>${receiverId}`}
 	<Mensaje>${accepted ? 1 : 3}</Mensaje>
 	<EstadoMensaje>${accepted ? "Aceptado" : "Rechazado"}</EstadoMensaje>
-	<DetalleMensaje>${detailOf(findings)}</DetalleMensaje>
+	<DetalleMensaje>${detail}</DetalleMensaje>
 	<MontoTotalImpuesto>${tax}</MontoTotalImpuesto>
 	<TotalFactura>${total}</TotalFactura>
 </MensajeHacienda>`.text;

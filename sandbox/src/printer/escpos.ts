@@ -13,7 +13,7 @@ const [lineFeed, carriageReturn, space] = [0x0a, 0x0d, 0x20];
 const prefixes: Record<number, string> = { 27: "ESC", 28: "FS", 29: "GS" };
 const alignments: Alignment[] = ["left", "center", "right"];
 const plain: Style = { font: "A", bold: false, underline: false, invert: false, width: 1, height: 1 };
-/** Epson's numbers for the Latin code pages. Under any other, only ASCII is readable. */
+/** Epson's numbers for the European code pages. Under any other, only ASCII is readable. */
 const codePages = new Map<number, Encoding>([
 	[0, "cp437"],
 	[2, "cp850"],
@@ -21,12 +21,18 @@ const codePages = new Map<number, Encoding>([
 	[4, "cp863"],
 	[5, "cp865"],
 	[13, "cp857"],
+	[14, "cp737"],
+	[15, "iso88597"],
 	[16, "windows1252"],
+	[17, "cp866"],
 	[18, "cp852"],
 	[19, "cp858"],
 	[40, "iso885915"],
 	[45, "windows1250"],
 ]);
+
+/** More lines than a roll of paper holds. */
+const rollLines = 25_000;
 
 class CutShort extends Error {}
 
@@ -72,7 +78,7 @@ class Decoder {
 
 	decode(): Paper {
 		try {
-			while (this.position < this.bytes.length) this.step();
+			while (this.position < this.bytes.length && this.marks.length < rollLines) this.step();
 		} catch (error) {
 			if (!(error instanceof CutShort)) throw error;
 			this.seen.add("incomplete");

@@ -41,7 +41,7 @@ export class Printer {
 	readonly jobs = new Recent<Job>(4 * megabyte);
 	private readonly sockets = new Set<Socket>();
 	private readonly server = createServer((socket) => this.receive(socket));
-	private port = 0;
+	port = 0;
 	private lastId = 0;
 
 	constructor(private readonly now: Clock) {}
