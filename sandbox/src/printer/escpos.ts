@@ -133,11 +133,10 @@ class Decoder {
 
 	private text(start: number): void {
 		while ((this.bytes[this.position] ?? 0) >= space) this.position++;
-		const text = iconv.decode(
-			this.bytes.subarray(start, this.position),
-			codePages.get(this.codePage) ?? "ascii",
-		);
-		this.runs.push({ ...this.style, text });
+		const encoding = codePages.get(this.codePage) ?? "ascii";
+		const text = iconv.decode(this.bytes.subarray(start, this.position), encoding);
+		// Epson puts the euro in a place that IBM's page 857 leaves empty.
+		this.runs.push({ ...this.style, text: encoding === "cp857" ? text.replaceAll("\ufffd", "€") : text });
 	}
 
 	private feed(lines: number): void {
