@@ -38,7 +38,7 @@ const importOptionsSchema = z.object({
 	decimalMarks: perField(decimalMark)
 		.optional()
 		.describe("How to read values such as 1.250: `price:comma,stock:point`"),
-	id: id.optional().describe("Names this run, to follow its progress and to resume a count"),
+	id: id.optional().describe("Names this run, to follow its progress"),
 });
 export type ImportOptions = z.output<typeof importOptionsSchema>;
 

@@ -1,10 +1,22 @@
 import type { Product, ProductChanges } from "../api/products";
-import { barcodeKey } from "../catalog/codes";
+import { barcodeKey, barcodesOf } from "../catalog/codes";
 import { priceWithoutTax } from "../money";
 import type { TaxRate } from "../units";
 import type { RowValues } from "./cells";
 
 export const DEFAULT_TAX_RATE: TaxRate = 13;
+
+/** A barcode that the product already has in a place that the row leaves alone stays there. */
+function keepBarcodesApart(changes: ProductChanges, product: Product): void {
+	const untouched = barcodesOf({
+		barcode: changes.barcode ? null : product.barcode,
+		extraBarcodes: changes.extraBarcodes ? [] : product.extraBarcodes,
+		packs: changes.packs ? [] : product.packs,
+	}).map(barcodeKey);
+	const isFree = (barcode: string): boolean => !untouched.includes(barcodeKey(barcode));
+	if (changes.barcode && !isFree(changes.barcode)) delete changes.barcode;
+	if (changes.extraBarcodes) changes.extraBarcodes = changes.extraBarcodes.filter(isFree);
+}
 
 /** What a row sets on a product: only what differs from it. A price or cost of 0 overwrites nothing. */
 export function changesOf(
@@ -25,10 +37,7 @@ export function changesOf(
 		}));
 	if (!product) return changes;
 	if (values.unit && values.unit !== product.unit) changes.unitLabel ??= null;
-	if (values.barcode && !values.extraBarcodes) {
-		const key = barcodeKey(values.barcode);
-		if (product.extraBarcodes.some((code) => barcodeKey(code) === key)) delete changes.barcode;
-	}
+	keepBarcodesApart(changes, product);
 	for (const field of Object.keys(changes) as (keyof ProductChanges)[]) {
 		if (JSON.stringify(changes[field]) === JSON.stringify(product[field])) delete changes[field];
 	}

@@ -1,0 +1,37 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import type { ExportFormat } from "@pos/core/api/importing";
+import { writeBarcodes, writePacks } from "@pos/core/importing/cells";
+import { exportHeading, type ImportField, importFields } from "@pos/core/importing/columns";
+import { type StoredProduct, toProduct } from "../catalog/product-rows";
+import type { Db } from "../db/database";
+import type { FileReply } from "../http/feature";
+import { CSV_TYPE, type WrittenRow, writeCsv } from "../spreadsheets/write-csv";
+import { writeXlsx, XLSX_TYPE } from "../spreadsheets/write-xlsx";
+
+const PAGE_SIZE = 250;
+
+function cellOf(product: StoredProduct, field: ImportField): WrittenRow[number] {
+	if (field === "packs") return writePacks(product.packs);
+	if (field === "extraBarcodes") return writeBarcodes(product.extraBarcodes);
+	const value = product[field];
+	if (typeof value === "boolean") return value ? "sí" : "no";
+	return value;
+}
+
+async function* productPages(db: Db): AsyncGenerator<WrittenRow[]> {
+	yield [importFields.map(exportHeading)];
+	for (let after: string | undefined = ""; after !== undefined; ) {
+		const page = db.selectFrom("products").selectAll().orderBy("codeKey").limit(PAGE_SIZE);
+		const rows: Awaited<ReturnType<typeof page.execute>> = await page.where("codeKey", ">", after).execute();
+		yield rows.map(toProduct).map((product) => importFields.map((field) => cellOf(product, field)));
+		after = rows[PAGE_SIZE - 1]?.codeKey;
+		await nextTurn();
+	}
+}
+
+export function exportProducts(db: Db, format: ExportFormat): FileReply {
+	const filename = `productos.${format}`;
+	return format === "csv"
+		? { filename, contentType: CSV_TYPE, content: writeCsv(productPages(db)) }
+		: { filename, contentType: XLSX_TYPE, content: writeXlsx("Productos", productPages(db)) };
+}
