@@ -1,6 +1,7 @@
 import { exemptionInstitutions, exemptionSchema, exemptionTypes } from "@pos/core/api/contacts";
 import { idTypes } from "@pos/core/api/fields";
-import type { CabysEntry, ExemptionRecord, Taxpayer } from "@pos/core/api/lookups";
+import type { CabysEntry, ExemptionRecord, Rate, Taxpayer } from "@pos/core/api/lookups";
+import { r5 } from "@pos/core/money";
 import { cleanLine } from "@pos/core/text";
 import { taxRates } from "@pos/core/units";
 import type { Dispatcher } from "undici";
@@ -20,8 +21,8 @@ const twoDigits = code.transform((value) => value.padStart(2, "0"));
 const dayOf = z.string().transform((timestamp) => timestamp.slice(0, 10));
 
 const rateReply = z
-	.object({ venta: z.object({ valor: z.coerce.number().positive() }) })
-	.transform(({ venta }) => venta.valor);
+	.object({ venta: z.object({ fecha: dayOf.pipe(z.iso.date()), valor: z.coerce.number().positive() }) })
+	.transform(({ venta }): Rate => ({ date: venta.fecha, usdToCrc: r5(venta.valor) }));
 
 const taxpayerReply = z
 	.object({
@@ -83,7 +84,7 @@ export class PublicServices {
 	private readonly countCall: () => void;
 
 	constructor(
-		private readonly endpoints: Endpoints,
+		readonly endpoints: Endpoints,
 		private readonly connections: Dispatcher,
 		now: () => number,
 	) {
@@ -92,7 +93,7 @@ export class PublicServices {
 	}
 
 	/** Colones to a dollar, at the selling rate. */
-	async usdToCrc(): Promise<number> {
+	async rate(): Promise<Rate> {
 		const rate = await this.get("/indicadores/tc/dolar", {}, rateReply);
 		if (rate === null) throw new HaciendaFault("unreachable", "no rate");
 		return rate;

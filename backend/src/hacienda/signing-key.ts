@@ -34,11 +34,13 @@ export function signingKeyOf(pems: KeyPems): SigningKey {
 	};
 }
 
+export const isKeyOf = (key: SigningKey, idNumber: string): boolean => key.idNumber === bareId(idNumber);
+
 /** Refuses a key that Hacienda would not take from this company at this time. */
 export function assertKeyFits(key: SigningKey, companyIdNumber: string, now: number): void {
 	const field = "p12Base64";
 	if (!key.idNumber) throw new Refusal("not_a_signing_key", { field });
-	if (key.idNumber !== bareId(companyIdNumber)) {
+	if (!isKeyOf(key, companyIdNumber)) {
 		throw new Refusal("key_of_another_company", { field, keyId: key.idNumber, companyId: companyIdNumber });
 	}
 	if (key.expiresAt <= now) {

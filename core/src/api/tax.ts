@@ -28,7 +28,8 @@ export type TaxCredentials = z.output<typeof taxCredentialsSchema>;
 
 const credentialsStateSchema = z.object({
 	target: z.enum(practiceTargets),
-	expiresAt: z.string(),
+	/** Null when the key cannot be read or is another company's. */
+	expiresAt: z.string().nullable(),
 	problem: z.enum(["unreadable", "anotherCompany", "expired", "wrongCredentials"]).nullable(),
 	/** The key still works and has 30 days or fewer left. */
 	expiresSoon: z.boolean(),
@@ -58,7 +59,7 @@ export const mailServerSchema = z.object({
 	password: z.string().max(200).optional(),
 	from: email,
 });
-export type MailServer = z.output<typeof mailServerSchema>;
+export type MailServerInput = z.output<typeof mailServerSchema>;
 
 const mailStatusSchema = z.object({
 	/** `environment` is the server's `SMTP_URL`, which the app cannot change. */
@@ -83,19 +84,16 @@ const lastNumber = z
 	.min(0)
 	.max(MAX_SEQUENCE - 1);
 
+// biome-ignore format: a list reads best in rows
+export const officialSeries = [
+	"ticket", "invoice", "creditNote", "debitNote", "acceptance", "partialAcceptance", "rejection",
+] as const;
+
 export const goLiveSchema = z.object({
 	branch: digits(3),
 	terminal: digits(5),
 	/** The last number that the shop used in each series at this branch and terminal; 0 for none. */
-	lastNumbers: z.object({
-		ticket: lastNumber,
-		invoice: lastNumber,
-		creditNote: lastNumber,
-		debitNote: lastNumber,
-		acceptance: lastNumber,
-		partialAcceptance: lastNumber,
-		rejection: lastNumber,
-	}),
+	lastNumbers: z.record(z.enum(officialSeries), lastNumber),
 	/** Put back the stock that practice documents moved. */
 	undoPracticeStock: z.boolean(),
 });

@@ -13,6 +13,7 @@ export const taxRefusals = {
 	credentials_need_https: { status: 403, es: "Las claves solo se reciben por HTTPS o desde el equipo del servidor. Abra la aplicación ahí o active HTTPS.", en: "Credentials are taken only over HTTPS or on the server's own machine. Open the app there, or turn on HTTPS." },
 	wrong_api_credentials: { status: 422, es: "Hacienda no acepta el usuario o la contraseña. Cópielos de TRIBU-CR y guárdelos de nuevo.", en: "Hacienda does not take the username or password. Copy them from TRIBU-CR and save them again." },
 	hacienda_unreachable: { status: 424, es: "Hacienda no responde. Revise la conexión del servidor e intente en unos minutos.", en: "Hacienda is not answering. Check the server's connection and try again in a few minutes." },
+	hacienda_failed: { status: 424, es: "Hacienda tuvo un error al procesarlo. Se intentará de nuevo cada 15 minutos.", en: "Hacienda failed while processing it. It will be tried again every 15 minutes." },
 	practice_unavailable: { status: 409, es: "El simulador de práctica no está en marcha en este servidor.", en: "The practice stand-in is not running on this server." },
 	already_live: { status: 409, es: "La empresa ya está en producción y no vuelve a práctica.", en: "The company is already live and does not go back to practice." },
 	production_credentials_missing: { status: 409, es: "Primero cargue la llave, el usuario y la contraseña de producción.", en: "Load the production key, username and password first." },

@@ -1,0 +1,4 @@
+import { serveInWorker } from "../workers/serve";
+import { readCabysFile } from "./cabys-file";
+
+serveInWorker(readCabysFile);
