@@ -64,14 +64,16 @@ test("a CABYS catalogue loaded from a file is searched with Hacienda down, and a
 		"Categoría 8;Descripción;Categoría 9;Descripción;Impuesto",
 		"01111000001;Trigo;111100000100;Trigo para siembra;0,01",
 		"42944010301;Tornillos;4294401030100;Tornillos de acero;13%",
+		"48171060701;Dental;4817106070100;Tornillos;Exento",
 		"32210000000;Libros;3221000000000;Libros de albañilería;Exento",
 	);
-	expect(loaded.count).toBe(3);
+	expect(loaded.count).toBe(4);
 	await expect(load("codigo;nombre", "TOR-08;Tornillo")).rejects.toMatchObject({
 		code: "not_a_cabys_catalogue",
 	});
 	expect(await search("tornillo")).toEqual([
 		{ code: "4294401030100", description: "Tornillos de acero", taxRatePct: 13 },
+		{ code: "4817106070100", description: "Tornillos", taxRatePct: 0 },
 	]);
 	expect(await search("0111")).toMatchObject([{ code: "0111100000100", taxRatePct: 1 }]);
 	expect(await search("albanileria")).toMatchObject([{ taxRatePct: 0 }]);

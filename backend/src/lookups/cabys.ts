@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { MAX_PAGE_SIZE } from "@pos/core/api/fields";
 import type { CabysCatalogueState, CabysEntry } from "@pos/core/api/lookups";
 import { TextIndex } from "@pos/core/search/text-index";
 import { foldText } from "@pos/core/text";
@@ -11,6 +12,9 @@ import { lookUp } from "./look-up";
 
 const stateSetting = setting<CabysCatalogueState>("cabysCatalogue");
 const entriesSetting = setting<CabysEntry[]>("cabysEntries");
+
+/** Crops, animals, food, medicines and medical goods are listed last: "candado" is also a fish, and "tornillo" a dental part. */
+const OTHER_TRADES = /^(0[124]|2[1-5]|352|481)/;
 
 interface Catalogue {
 	entries: CabysEntry[];
@@ -65,7 +69,9 @@ export async function searchCabys(context: Context, query: string, limit: number
 		return (await lookUp(context, question, (services) => services.cabys(query, limit))) ?? [];
 	}
 	const { entries, index } = await catalogueOf(context, loadedAt);
-	return /^\d+$/.test(query)
-		? entries.filter(({ code }) => code.startsWith(query)).slice(0, limit)
-		: index.search(query, limit);
+	if (/^\d+$/.test(query)) return entries.filter(({ code }) => code.startsWith(query)).slice(0, limit);
+	return index
+		.search(query, MAX_PAGE_SIZE)
+		.sort((a, b) => Number(OTHER_TRADES.test(a.code)) - Number(OTHER_TRADES.test(b.code)))
+		.slice(0, limit);
 }
