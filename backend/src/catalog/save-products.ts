@@ -19,7 +19,10 @@ interface Draft {
 	openingStock: number;
 }
 
-const blankProduct: Omit<ProductDefinition, "id" | "name" | "internalCode"> = {
+const blankProduct: ProductDefinition = {
+	id: "",
+	name: "",
+	internalCode: "",
 	barcode: null,
 	extraBarcodes: [],
 	cabys: null,
@@ -39,14 +42,16 @@ const blankProduct: Omit<ProductDefinition, "id" | "name" | "internalCode"> = {
 	archived: false,
 };
 
-function withChanges(product: ProductDefinition, { packs, ...changes }: ProductChanges): ProductDefinition {
-	return {
-		...product,
-		...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
-		packs:
-			packs?.map((pack) => ({ ...pack, id: pack.id ?? randomUUID(), barcode: pack.barcode ?? null })) ??
-			product.packs,
-	};
+function withChanges(product: ProductDefinition, changes: ProductChanges): ProductDefinition {
+	// Copying first and then assigning keeps one object shape, which matters at 100,000 products.
+	const changed = { ...product };
+	for (const [field, value] of Object.entries(changes)) {
+		if (value !== undefined && field in changed) (changed as Record<string, unknown>)[field] = value;
+	}
+	changed.packs =
+		changes.packs?.map((pack) => ({ ...pack, id: pack.id ?? randomUUID(), barcode: pack.barcode ?? null })) ??
+		product.packs;
+	return changed;
 }
 
 function toDraft(write: ProductWrite, stored: Map<string, StoredProduct>): Draft {
@@ -54,13 +59,12 @@ function toDraft(write: ProductWrite, stored: Map<string, StoredProduct>): Draft
 		const before = found(stored.get(write.id));
 		return { product: withChanges(before, write.changes), before, openingStock: 0 };
 	}
-	const { id = randomUUID(), stock = 0, ...fields } = write.create;
+	const { id = randomUUID(), stock = 0 } = write.create;
 	const before = stored.get(id);
 	// The same id again is a repeat of the first request.
 	if (before) return { product: before, before, openingStock: 0 };
-	const { name, internalCode } = fields;
 	return {
-		product: withChanges({ ...blankProduct, id, name, internalCode }, fields),
+		product: withChanges({ ...blankProduct, id }, write.create),
 		before,
 		openingStock: stock,
 	};

@@ -6,7 +6,6 @@ import { Refusal } from "@pos/core/refusal";
 import { type ProductWrite, saveProducts } from "../catalog/save-products";
 import type { Database, Tx } from "../db/database";
 import { setting } from "../db/settings";
-import { inChunks } from "../db/stored";
 import { moveStock } from "../stock/ledger";
 
 /** Small enough that a sale waiting behind a batch does not notice. */
@@ -37,7 +36,7 @@ export async function applyPlan(database: Database, plan: ImportPlan, run: Run):
 
 	async function write(tx: Tx, steps: ImportStep[]): Promise<void> {
 		const writes = steps.map(
-			(step): ProductWrite => ("create" in step ? { create: { ...step.create, id: nextId() } } : step),
+			(step): ProductWrite => ("create" in step ? { create: { id: nextId(), ...step.create } } : step),
 		);
 		await saveProducts(tx, writes, userId);
 		if (!stockIsCount) return;
@@ -78,7 +77,8 @@ export async function applyPlan(database: Database, plan: ImportPlan, run: Run):
 	}
 
 	progress.total = plan.steps.length;
-	for (const steps of inChunks(plan.steps, WRITES_PER_BATCH)) {
+	while (plan.steps.length > 0) {
+		const steps = plan.steps.splice(0, WRITES_PER_BATCH);
 		await save(steps);
 		progress.done += steps.length;
 	}

@@ -2,7 +2,7 @@ import type { Product, ProductChanges } from "../api/products";
 import { barcodeKey, barcodesOf } from "../catalog/codes";
 import { priceWithoutTax } from "../money";
 import type { TaxRate } from "../units";
-import type { RowValues } from "./cells";
+import { type RowValues, writePacks } from "./cells";
 
 export const DEFAULT_TAX_RATE: TaxRate = 13;
 
@@ -38,6 +38,7 @@ export function changesOf(
 	if (!product) return changes;
 	if (values.unit && values.unit !== product.unit) changes.unitLabel ??= null;
 	keepBarcodesApart(changes, product);
+	if (packs && writePacks(packs) === writePacks(product.packs)) delete changes.packs;
 	for (const field of Object.keys(changes) as (keyof ProductChanges)[]) {
 		if (JSON.stringify(changes[field]) === JSON.stringify(product[field])) delete changes[field];
 	}

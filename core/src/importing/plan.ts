@@ -75,7 +75,7 @@ export class ImportPlan {
 			else this.steps.push({ row, id: product.id, changes, countedMore });
 		} else {
 			this.counts.created++;
-			this.steps.push({ row, create: { ...changes, internalCode, name, stock: stated } });
+			this.steps.push({ row, create: { internalCode, name, stock: stated, ...changes } });
 		}
 		if (!after.cabys) this.counts.withoutCabys++;
 		if (!after.price && !after.openPrice) this.counts.withoutPrice++;

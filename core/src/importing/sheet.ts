@@ -11,7 +11,8 @@ export const MAX_SHEET_ROWS = 200_000;
 export const MAX_SHEET_MB = 50;
 
 /** A workbook shows 15 digits; the rest is floating-point noise. */
-export const withoutNoise = (value: number): number => Number(value.toPrecision(15));
+export const withoutNoise = (value: number): number =>
+	Number.isInteger(value) ? value : Number(value.toPrecision(15));
 
 export function cellText(cell: Cell | undefined): string {
 	if (typeof cell === "number") return String(withoutNoise(cell));
