@@ -239,9 +239,9 @@ describe("importing again", () => {
 
 	test("a code taken between the check and the write costs only its own row", async () => {
 		const { shop, loadWith } = await openImporter();
-		let rival;
+		let batches = 0;
 		const report = await loadWith(["codigo,nombre", "A,Uno", "B,Dos", "C,Tres"], {}, async () => {
-			rival ??= await shop.addProduct({ internalCode: "B" });
+			if (++batches === 1) await shop.addProduct({ internalCode: "B" });
 		});
 		expect(report).toMatchObject({
 			created: 2,
