@@ -3,7 +3,7 @@
 	<head>
 		<meta charset="utf-8" />
 		<meta content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" name="viewport" />
-		<link href="/icon.svg" rel="icon" type="image/svg+xml" />
+		<link href="/src/icon.svg" rel="icon" type="image/svg+xml" />
 		<!--page-head-->
 	</head>
 	<body>

@@ -45,7 +45,8 @@ function answerScript({ kind, arrivesOn, alternative }: Answer, status: InquiryS
 	return [`${kind}Title`, noticeFollows ? "waitingBody" : `${kind}Body`, facts];
 }
 
-const answerShown = ({ status, answer }: Newsworthy): Answer | null =>
+/** The answer, unless something has happened since that says more. */
+export const answerShown = ({ status, answer }: Newsworthy): Answer | null =>
 	status === "answered" || status === "waiting" ? answer : null;
 
 function stateScript({ status, kind, holdUntil, reference }: Newsworthy): Script {

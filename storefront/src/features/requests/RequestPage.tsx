@@ -1,6 +1,6 @@
 import type { CustomerRequest } from "@pos/core/api/inquiries";
 import { productPath } from "@pos/core/inquiries/links";
-import { newsOf, quantityWithUnit } from "@pos/core/inquiries/news";
+import { answerShown, newsOf, quantityWithUnit } from "@pos/core/inquiries/news";
 import { isActive } from "@pos/core/inquiries/states";
 import { useQuery } from "@tanstack/react-query";
 import { ChevronRight, Unlink } from "lucide-react";
@@ -20,7 +20,7 @@ import { StatusIcon } from "./StatusIcon";
 function Standing({ request }: { request: CustomerRequest }): ReactNode {
 	const { t, language } = useWords();
 	const { title, paragraphs } = newsOf(request, language);
-	const offered = request.status === "answered" && request.answer?.alternative;
+	const offered = answerShown(request)?.alternative;
 	return (
 		<div className="card">
 			<div className="flex gap-4 p-4 large:p-6" role="status">
