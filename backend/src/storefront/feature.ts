@@ -1,6 +1,6 @@
 import { storefrontRoutes } from "@pos/core/api/storefront";
 import { Refusal } from "@pos/core/refusal";
-import { currentCompany } from "../company/company";
+import { findCompany } from "../company/company";
 import { callerOf } from "../http/caller";
 import type { Feature } from "../http/feature";
 import { countMissedSearch } from "../inquiries/demand";
@@ -16,7 +16,7 @@ export const storefront: Feature = async ({ context, handle, app }) => {
 	const audience = new Audience(shelf);
 	context.onClose(() => audience.close());
 	database.onSignal("company", async () => {
-		if (!(await currentCompany(context))?.storefrontEnabled) audience.dismiss();
+		if (!(await findCompany(database.read))?.storefrontEnabled) audience.dismiss();
 	});
 	guardPublicRoutes(app, context, storefrontRoutes);
 
