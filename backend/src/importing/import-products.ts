@@ -7,10 +7,12 @@ import { Refusal } from "@pos/core/refusal";
 import { currentCompany } from "../company/company";
 import type { Context } from "../context";
 import { inChunks } from "../db/stored";
+import { Workers } from "../workers/workers";
 import { applyPlan } from "./apply-plan";
 import type { ReadList, readList } from "./read-list.worker";
 
 const READER = new URL("./read-list.worker.ts", import.meta.url);
+const LONG_LIST_BYTES = 1_000_000;
 const PRODUCTS_PER_TURN = 5000;
 
 interface ImportRequest {
@@ -18,6 +20,13 @@ interface ImportRequest {
 	options: ImportOptions;
 	userId: string;
 	progress: ImportProgress;
+}
+
+/** A long list gets a thread of its own, which ends and gives its memory back before the writing starts. */
+async function readInWorker(context: Context, input: Parameters<typeof readList>[0]): Promise<ReadList> {
+	if (input.file.length < LONG_LIST_BYTES) return context.workers.run<typeof readList>(READER, input);
+	const workers = new Workers();
+	return workers.run<typeof readList>(READER, input).finally(() => workers.close());
 }
 
 async function makePlan(context: Context, list: ReadList, stockIsCount: boolean): Promise<ImportPlan> {
@@ -40,7 +49,7 @@ export async function importProducts(
 ): Promise<ImportReport> {
 	const { dryRun, stockIsCount } = options;
 	const currency = (await currentCompany(context))?.currency ?? "CRC";
-	const list = await context.workers.run<typeof readList>(READER, { file, options, currency });
+	const list = await readInWorker(context, { file, options, currency });
 	const { layout, tally, fingerprint } = list;
 	// A preview answers with the headings that it found, so that the person can choose among them.
 	const notAList = tally.problems.listed.find(({ code }) => code === "no_code_column");
