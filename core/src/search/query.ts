@@ -28,6 +28,10 @@ const parts = new Map([
 
 const courtesies = new Set("ocupo necesito busco quiero tiene tienen hay venden deme dame favor".split(" "));
 
+/** The `a` of `pistola a presión` says nothing, and that of `base A` does. So with `una pala` and `martillo uña`. */
+const isFiller = (word: string, first: boolean, last: boolean): boolean =>
+	courtesies.has(word) || (word === "a" && !last) || (first && !last && /^unas?$/.test(word));
+
 export const wordsForNumber = (value: number | null): string[] =>
 	value === 0.5
 		? ["medio", "media"]
@@ -126,9 +130,7 @@ export function readQuery(query: string): Term[] {
 			at = reader.at - 1;
 		} else if (size && piece.value === null && !/^una?$/.test(piece.text))
 			terms.push({ ...size, spoken: piece.text });
-		else if (!courtesies.has(piece.text)) terms.push(piece);
+		else if (!isFiller(piece.text, terms.length === 0, at === pieces.length - 1)) terms.push(piece);
 	}
-	const meant = withRoles(terms).slice(0, MAX_TERMS);
-	// On its own, `con` is the start of `conector`.
-	return meant.length > 0 ? meant : pieces.filter((piece) => piece.text !== ",").slice(-1);
+	return withRoles(terms.length > 0 ? terms : pieces).slice(0, MAX_TERMS);
 }

@@ -1,5 +1,6 @@
 import type { MatchedTerm } from "./matching";
 import { LAST_POSITION, PLACE_MASK, ROLE_SHIFT, SLOT_SHIFT } from "./postings";
+import { Quality } from "./spelling";
 import { Role } from "./tokens";
 
 const Points = {
@@ -44,6 +45,8 @@ export interface Scored {
 	scores: Int32Array;
 }
 
+const NOTHING: Scored = { count: 0, slots: new Int32Array(0), scores: new Int32Array(0) };
+
 /** Working space, reused from one search to the next. A row is a text that may match; a cell is a row's term. */
 const space = {
 	rowOfSlot: new Int32Array(0),
@@ -62,23 +65,25 @@ const postingCount = ({ matches }: MatchedTerm): number =>
 	matches.reduce((total, match) => total + match.postings.length, 0);
 
 /** Fills each cell with the term's best points in that text, and one bit for each position where it matches. */
-function fillCells(terms: readonly MatchedTerm[], misses: number, slotCount: number): number {
+function fillCells(
+	terms: readonly MatchedTerm[],
+	openers: readonly MatchedTerm[],
+	slotCount: number,
+): number {
 	const width = terms.length;
-	const rarestFirst = terms
-		.map((term, column) => ({ ...term, column, size: postingCount(term) }))
-		.sort((a, b) => a.size - b.size);
-	// A text that lacks at most `misses` terms has one of the `misses + 1` rarest.
 	const mostRows = Math.min(
 		slotCount,
-		rarestFirst.slice(0, misses + 1).reduce((total, term) => total + term.size, 0),
+		openers.reduce((total, term) => total + postingCount(term), 0),
 	);
 	const rowOfSlot = reserve("rowOfSlot", slotCount);
 	const slots = reserve("slots", mostRows);
 	const points = reserve("points", mostRows * width).fill(0, 0, mostRows * width);
 	const positions = reserve("positions", mostRows * width).fill(0, 0, mostRows * width);
 	let rows = 0;
-	for (const [order, { term, matches, column }] of rarestFirst.entries()) {
-		const opensRows = order <= misses;
+	for (const matched of new Set([...openers, ...terms])) {
+		const { term, matches } = matched;
+		const column = terms.indexOf(matched);
+		const opensRows = openers.includes(matched);
 		for (const { postings, quality, carried } of matches) {
 			const places = carried || term.value !== null ? anyPlace : placesFor[term.role];
 			const worth = carried ? quality + Points.inOrder : quality;
@@ -103,15 +108,16 @@ function fillCells(terms: readonly MatchedTerm[], misses: number, slotCount: num
 }
 
 /**
- * Scores the texts that match the most terms, and lack at most `misses` of them. `lengths` has the number of words
- * in each slot. The result is valid until the next call.
+ * Among the texts that match one of `openers`, scores those that match the most terms and lack at most `misses`.
+ * `lengths` has the number of words in each slot. The result is valid until the next call.
  */
-export function scoreTexts(
+function scoreTexts(
 	terms: readonly MatchedTerm[],
+	openers: readonly MatchedTerm[],
 	misses: number,
 	lengths: readonly number[],
 ): Scored {
-	const rows = fillCells(terms, misses, lengths.length);
+	const rows = fillCells(terms, openers, lengths.length);
 	const { rowOfSlot, slots, points, positions } = space;
 	const scores = reserve("scores", rows);
 	const width = terms.length;
@@ -149,4 +155,44 @@ export function scoreTexts(
 		scores[count++] = score + Points.eachWordOfName * (lengths[slot] as number);
 	}
 	return { count, slots, scores };
+}
+
+/** A text that lacks at most `misses` terms has one of the `misses + 1` rarest. */
+function scoreFromRarest(terms: readonly MatchedTerm[], misses: number, lengths: readonly number[]): Scored {
+	const rarest = [...terms].sort((a, b) => postingCount(a) - postingCount(b)).slice(0, misses + 1);
+	return scoreTexts(terms, rarest, misses, lengths);
+}
+
+export const scoreFullMatches = (terms: readonly MatchedTerm[], lengths: readonly number[]): Scored =>
+	terms.some(({ matches }) => matches.length === 0) ? NOTHING : scoreFromRarest(terms, 0, lengths);
+
+const isWord = ({ term }: MatchedTerm): boolean => term.value === null;
+
+/** Whether some name starts with the term, which then says what thing is asked for. */
+const namesThing = ({ term, matches }: MatchedTerm): boolean =>
+	term.role === Role.head &&
+	matches.some(
+		({ quality, postings }) =>
+			quality >= Quality.typo &&
+			postings.some((posting) => (posting & PLACE_MASK) >> ROLE_SHIFT === Role.head),
+	);
+
+/** For when no text has every term: the thing asked for with the most of the rest, or else the most terms and at least half. */
+export function scoreNearest(terms: readonly MatchedTerm[], lengths: readonly number[]): Scored {
+	const matched = terms
+		.map((each) => ({ ...each, matches: each.matches.concat(each.guesses()) }))
+		.filter(({ matches }) => matches.length > 0);
+	const thing = matched.find(namesThing);
+	if (thing) {
+		const sure = { ...thing, matches: thing.matches.filter(({ quality }) => quality > Quality.cutShort) };
+		return scoreTexts(
+			matched.map((each) => (each === thing ? sure : each)),
+			[sure],
+			matched.length - 1,
+			lengths,
+		);
+	}
+	const spare = matched.length - Math.ceil(terms.length / 2);
+	if (spare < 0 || (terms.some(isWord) && !matched.some(isWord))) return NOTHING;
+	return scoreFromRarest(matched, spare, lengths);
 }

@@ -1,59 +1,79 @@
-export interface Sortable {
-	key: string;
-	id: string;
+const MAX_CHUNK = 128;
+
+interface Chunk<Value> {
+	keys: string[];
+	values: Value[];
 }
 
-const MAX_CHUNK = 256;
+/** Values in order of key, then id. They are kept in chunks, so that a change moves a hundred or so. */
+export class SortedList<Value> {
+	private readonly chunks: Chunk<Value>[] = [{ keys: [], values: [] }];
 
-/** The first index from which `isBefore` is false. */
-export function lowerBound<Entry>(sorted: readonly Entry[], isBefore: (entry: Entry) => boolean): number {
-	let low = 0;
-	let high = sorted.length;
-	while (low < high) {
-		const middle = (low + high) >>> 1;
-		if (isBefore(sorted[middle] as Entry)) low = middle + 1;
-		else high = middle;
-	}
-	return low;
-}
+	constructor(private readonly idOf: (value: Value) => string) {}
 
-/** Entries in order of key, then id. They are kept in chunks, so a change moves a few hundred at most. */
-export class SortedList<Entry extends Sortable> {
-	private readonly chunks: Entry[][] = [[]];
-
-	add(entry: Entry): void {
-		const { chunk, chunkAt, at } = this.locate(entry);
-		chunk.splice(at, 0, entry);
-		if (chunk.length > MAX_CHUNK) this.chunks.splice(chunkAt + 1, 0, chunk.splice(MAX_CHUNK / 2));
+	add(key: string, value: Value): void {
+		const id = this.idOf(value);
+		const chunkAt = this.chunkFor(key, id);
+		const chunk = this.chunks[chunkAt] as Chunk<Value>;
+		const { keys, values } = chunk;
+		const at = this.countUpTo(chunk, key, id);
+		keys.splice(at, 0, key);
+		values.splice(at, 0, value);
+		if (keys.length < MAX_CHUNK) return;
+		const part = (from: number): Chunk<Value> => ({
+			keys: keys.slice(from, from + MAX_CHUNK / 2),
+			values: values.slice(from, from + MAX_CHUNK / 2),
+		});
+		this.chunks.splice(chunkAt, 1, part(0), part(MAX_CHUNK / 2));
 	}
 
-	/** Removes an entry that was added. */
-	delete(entry: Sortable): void {
-		const { chunk, chunkAt, at } = this.locate(entry);
-		chunk.splice(at, 1);
-		if (chunk.length === 0 && this.chunks.length > 1) this.chunks.splice(chunkAt, 1);
+	/** Removes what was added with this key and id. */
+	delete(key: string, id: string): void {
+		const chunkAt = this.chunkFor(key, id);
+		const chunk = this.chunks[chunkAt] as Chunk<Value>;
+		const at = this.countUpTo(chunk, key, id) - 1;
+		chunk.keys.splice(at, 1);
+		chunk.values.splice(at, 1);
+		if (chunk.keys.length === 0 && this.chunks.length > 1) this.chunks.splice(chunkAt, 1);
 	}
 
-	/** Visits in order the entries whose key starts with `prefix`, for as long as `visit` returns true. */
-	walk(prefix: string, visit: (entry: Entry) => boolean): void {
-		const start = this.locate({ key: prefix, id: "" });
-		for (let chunkAt = start.chunkAt; chunkAt < this.chunks.length; chunkAt++) {
-			const chunk = this.chunks[chunkAt] as Entry[];
-			for (let at = chunkAt === start.chunkAt ? start.at : 0; at < chunk.length; at++) {
-				const entry = chunk[at] as Entry;
-				if ((prefix !== "" && !entry.key.startsWith(prefix)) || !visit(entry)) return;
+	/** Visits in order the values whose key starts with `prefix`, for as long as `visit` returns true. */
+	walk(prefix: string, visit: (value: Value, key: string) => boolean): void {
+		const first = this.chunkFor(prefix, "");
+		for (let chunkAt = first; chunkAt < this.chunks.length; chunkAt++) {
+			const chunk = this.chunks[chunkAt] as Chunk<Value>;
+			for (let at = chunkAt === first ? this.countUpTo(chunk, prefix, "") : 0; at < chunk.keys.length; at++) {
+				const key = chunk.keys[at] as string;
+				if ((prefix !== "" && !key.startsWith(prefix)) || !visit(chunk.values[at] as Value, key)) return;
 			}
 		}
 	}
 
-	private locate({ key, id }: Sortable): { chunk: Entry[]; chunkAt: number; at: number } {
-		const isBefore = (entry: Entry): boolean => entry.key < key || (entry.key === key && entry.id < id);
-		const last = this.chunks[this.chunks.length - 1];
-		const chunkAt = lowerBound(
-			this.chunks,
-			(chunk) => chunk !== last && isBefore(chunk[chunk.length - 1] as Entry),
-		);
-		const chunk = this.chunks[chunkAt] as Entry[];
-		return { chunk, chunkAt, at: lowerBound(chunk, isBefore) };
+	private isAfter({ keys, values }: Chunk<Value>, at: number, key: string, id: string): boolean {
+		const other = keys[at] as string;
+		return other === key ? this.idOf(values[at] as Value) > id : other > key;
+	}
+
+	/** The last chunk that does not start after this key and id, or else the first. */
+	private chunkFor(key: string, id: string): number {
+		let low = 1;
+		let high = this.chunks.length;
+		while (low < high) {
+			const middle = (low + high) >>> 1;
+			if (this.isAfter(this.chunks[middle] as Chunk<Value>, 0, key, id)) high = middle;
+			else low = middle + 1;
+		}
+		return low - 1;
+	}
+
+	private countUpTo(chunk: Chunk<Value>, key: string, id: string): number {
+		let low = 0;
+		let high = chunk.keys.length;
+		while (low < high) {
+			const middle = (low + high) >>> 1;
+			if (this.isAfter(chunk, middle, key, id)) high = middle;
+			else low = middle + 1;
+		}
+		return low;
 	}
 }

@@ -1,3 +1,5 @@
+import type { Token } from "./tokens";
+
 /** How well a word of a name answers a typed one, from 0 to 100. */
 export const Quality = {
 	same: 100,
@@ -5,14 +7,15 @@ export const Quality = {
 	compound: 94,
 	soundAlike: 88,
 	gender: 84,
-	synonym: 82,
+	synonym: 76,
 	/** The next three gain up to `completeness` as the shorter word nears the longer. */
 	prefix: 58,
-	abbreviation: 60,
-	cutShort: 42,
+	abbreviation: 70,
+	cutShort: 50,
 	completeness: 24,
 	typo: 64,
 	twoTypos: 46,
+	endOfCompound: 42,
 } as const;
 
 /** Spells a word as it sounds in Latin America: `válvula` and `balbula` come out the same. */
@@ -44,6 +47,15 @@ export function spell(text: string, dotted = false): Spelling {
 	let letters = 0;
 	for (let at = 0; at < sound.length; at++) letters |= 1 << sound.charCodeAt(at);
 	return { text, sound, dotted, letters };
+}
+
+const spellings = new WeakMap<Token, Spelling>();
+
+/** Remembered, since the words of the synonyms are spelled in search after search. */
+export function spellingOf(token: Token): Spelling {
+	const spelling = spellings.get(token) ?? spell(token.text);
+	spellings.set(token, spelling);
+	return spelling;
 }
 
 function sharedStart(a: string, b: string): number {
@@ -79,15 +91,28 @@ export function startOfWord(typed: Spelling, word: Spelling): number {
 	return Quality.prefix - 12 + completeness(typed.sound, word.sound);
 }
 
-/** The list has the start of the typed word: `GALV.` or `INOX`. `loose` also takes what may be another whole word. */
-export function shortenedWord(typed: Spelling, word: Spelling, loose: boolean): number {
+/** In a list that has `ESMALTE` and no `ESMERILADORA`, `ESM.` is the first. */
+function standsForAnother(typed: Spelling, stub: Spelling, neighbours: readonly Spelling[]): boolean {
+	if (stub.text.length / typed.text.length > 0.6) return false;
+	const spelledOut = neighbours.filter((word) => !word.dotted && word.text.startsWith(stub.text));
+	return (
+		spelledOut.length > 0 &&
+		!spelledOut.some((word) => sameWord(typed, word) || word.text.startsWith(typed.text))
+	);
+}
+
+/** The list has the start of the typed word: `GALV.` or `INOX`. */
+export function shortenedWord(typed: Spelling, word: Spelling, neighbours: readonly Spelling[]): number {
 	const starts =
 		typed.text.startsWith(word.text) || (word.sound.length > 3 && typed.sound.startsWith(word.sound));
 	if (!starts) return 0;
 	const gain = completeness(word.text, typed.text);
-	if (word.dotted) return (word.text.length > 2 ? Quality.abbreviation : Quality.cutShort) + gain;
+	if (word.dotted) {
+		const unclear = word.text.length < 3 || standsForAnother(typed, word, neighbours);
+		return (unclear ? Quality.cutShort : Quality.abbreviation) + gain;
+	}
 	const looksCut = word.text.length > 3 && !/[aeo]$/.test(word.text);
-	return looksCut || (loose && word.text.length > 2) ? Quality.cutShort + gain : 0;
+	return looksCut ? Quality.cutShort + gain : 0;
 }
 
 /** Whether `edits` letters added, dropped, changed or swapped turn one word into the other. */
@@ -114,21 +139,19 @@ function hasAtMostBits(bits: number, most: number): boolean {
 	return rest === 0;
 }
 
-export const typosAllowed = (typed: Spelling): number =>
-	typed.text.length < 4 ? 0 : typed.text.length < 8 ? 1 : 2;
+const singular = (word: string): string => (word.endsWith("s") ? word.slice(0, -1) : word);
 
 /** The typed word is a slip for this one, or for its singular or plural. */
 export function mistypedWord(typed: Spelling, word: Spelling): number {
-	const allowed = typosAllowed(typed);
-	if (allowed === 0 || !hasAtMostBits(typed.letters ^ word.letters, 2 * allowed + 2)) return 0;
+	const allowed = typed.text.length < 8 ? 1 : 2;
+	if (!hasAtMostBits(typed.letters & ~word.letters, allowed + 1)) return 0;
+	if (!hasAtMostBits(word.letters & ~typed.letters, allowed + 1)) return 0;
 	// A slip is likelier to keep the first letter, and to swap or drop letters than to bring in new ones.
 	const likelihood = (typed.sound[0] === word.sound[0] ? 0 : -8) + (typed.letters & ~word.letters ? 0 : 4);
 	if (withinEdits(typed.text, word.text, 1)) return Quality.typo + likelihood;
 	if (withinEdits(typed.sound, word.sound, 1)) return Quality.typo + likelihood - 4;
-	const [one, other] = [typed.text, word.text].map((text) =>
-		text.endsWith("s") ? text.slice(0, -1) : text,
-	) as [string, string];
-	if (one.length > 4 && withinEdits(one, other, 1)) return Quality.typo + likelihood - 6;
+	if (typed.text.length > 5 && withinEdits(singular(typed.text), singular(word.text), 1))
+		return Quality.typo + likelihood - 6;
 	const near =
 		allowed > 1 && (withinEdits(typed.sound, word.sound, 2) || withinEdits(typed.text, word.text, 2));
 	return near ? Quality.twoTypos + likelihood : 0;
@@ -138,6 +161,7 @@ export function mistypedWord(typed: Spelling, word: Spelling): number {
 export function mistypedAbbreviation(typed: Spelling, word: Spelling): number {
 	const { length } = word.text;
 	if (!word.dotted || length < 5 || length >= typed.text.length) return 0;
+	if (!hasAtMostBits(word.letters & ~typed.letters, 1)) return 0;
 	const near = [length - 1, length, length + 1].some((end) =>
 		withinEdits(typed.text.slice(0, end), word.text, 1),
 	);

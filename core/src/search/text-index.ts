@@ -1,17 +1,11 @@
 import { Matcher } from "./matching";
 import { addPosting, deletePosting, LAST_POSITION, postingOf } from "./postings";
 import { readQuery, type Term } from "./query";
-import { type Scored, scoreTexts } from "./scoring";
-import { type Sortable, SortedList } from "./sorted-list";
+import { type Scored, scoreFullMatches, scoreNearest } from "./scoring";
+import { SortedList } from "./sorted-list";
 import { starterThesaurus, type Thesaurus } from "./thesaurus";
 import { plainText, readPieces, withRoles } from "./tokens";
 import { Vocabulary } from "./vocabulary";
-
-interface Entry<Value> extends Sortable {
-	text: string;
-	value: Value;
-	slot: number;
-}
 
 export interface SearchOptions<Value> {
 	accept?: (value: Value) => boolean;
@@ -19,6 +13,11 @@ export interface SearchOptions<Value> {
 	nearest?: boolean;
 	/** Synonyms on top of the starter list. */
 	thesaurus?: Thesaurus;
+}
+
+interface Ranks {
+	rankOfSlot: Int32Array;
+	slotOfRank: Int32Array;
 }
 
 /** Each number is led by its length, so that 8 sorts before 10. */
@@ -33,48 +32,56 @@ const RANKS = 2 ** 22;
  * never on the order in which they were set.
  */
 export class TextIndex<Value> {
-	private readonly entries = new Map<string, Entry<Value>>();
-	private readonly alphabetical = new SortedList<Entry<Value>>();
-	private readonly vocabulary = new Vocabulary<number>();
+	private readonly slots = new Map<string, number>();
 	private readonly freeSlots: number[] = [];
-	/** The number of words in each slot. */
-	private readonly lengths: number[] = [];
-	/** Alphabetical order as numbers, which break ties. Counted again by the first search after a text changes. */
-	private order: { rankOfSlot: Int32Array; byRank: Entry<Value>[] } | null = null;
+	// By slot. A free slot has an empty text.
+	private readonly ids: string[] = [];
+	private readonly texts: string[] = [];
+	private readonly values: (Value | undefined)[] = [];
+	private readonly wordCounts: number[] = [];
+	private readonly alphabetical = new SortedList<number>((slot) => this.ids[slot] as string);
+	private readonly vocabulary = new Vocabulary<number>();
+	/** Alphabetical order as numbers, which break ties. Numbered again by the first search after a text changes. */
+	private numbered: Ranks | null = null;
 
 	/** Adds or replaces. If the text is the same as before, only the value changes. */
 	set(id: string, text: string, value: Value): void {
-		const known = this.entries.get(id);
-		if (known?.text === text) {
-			known.value = value;
+		const known = this.slots.get(id);
+		if (known !== undefined && this.texts[known] === text) {
+			this.values[known] = value;
 			return;
 		}
-		if (known) this.delete(id);
+		if (known !== undefined) this.delete(id);
 		const plain = plainText(text);
 		const tokens = withRoles(readPieces(plain));
-		const slot = this.freeSlots.pop() ?? this.lengths.length;
-		const entry = { key: sortKey(plain), id, text, value, slot };
-		this.entries.set(id, entry);
-		this.alphabetical.add(entry);
-		this.lengths[slot] = Math.min(tokens.length, LAST_POSITION);
+		const slot = this.freeSlots.pop() ?? this.texts.length;
+		this.slots.set(id, slot);
+		this.ids[slot] = id;
+		this.texts[slot] = text;
+		this.values[slot] = value;
+		this.wordCounts[slot] = Math.min(tokens.length, LAST_POSITION);
+		this.alphabetical.add(sortKey(plain), slot);
 		tokens.forEach((token, position) => {
 			addPosting(this.vocabulary.wordFor(token).postings, postingOf(slot, token.role, position));
 		});
-		this.order = null;
+		this.numbered = null;
 	}
 
 	delete(id: string): void {
-		const entry = this.entries.get(id);
-		if (!entry) return;
-		withRoles(readPieces(plainText(entry.text))).forEach((token, position) => {
+		const slot = this.slots.get(id);
+		if (slot === undefined) return;
+		const plain = plainText(this.texts[slot] as string);
+		withRoles(readPieces(plain)).forEach((token, position) => {
 			const word = this.vocabulary.wordFor(token);
-			deletePosting(word.postings, postingOf(entry.slot, token.role, position));
+			deletePosting(word.postings, postingOf(slot, token.role, position));
 			if (word.postings.length === 0) this.vocabulary.delete(word);
 		});
-		this.entries.delete(id);
-		this.alphabetical.delete(entry);
-		this.freeSlots.push(entry.slot);
-		this.order = null;
+		this.alphabetical.delete(sortKey(plain), id);
+		this.slots.delete(id);
+		this.texts[slot] = "";
+		this.values[slot] = undefined;
+		this.freeSlots.push(slot);
+		this.numbered = null;
 	}
 
 	/** The values of the best `limit` texts, best first. An empty query lists them alphabetically. */
@@ -86,73 +93,75 @@ export class TextIndex<Value> {
 		const typed = query.trim();
 		const plain = plainText(typed);
 		// One letter says too little to rank by, so it opens the list at that letter.
-		if (typed === "" || (/^[a-z]$/.test(plain) && this.list(plain, 1, () => true).length > 0)) {
-			return this.list(plain, limit, ({ value }) => !accept || accept(value));
+		if (typed === "" || (/^[a-z]$/.test(plain) && this.list(plain, 1).length > 0)) {
+			return this.list(plain, limit, accept);
 		}
 		const terms = readQuery(typed);
-		if (terms.length === 0) {
-			return this.list("", limit, ({ text, value }) => text.includes(typed) && (!accept || accept(value)));
-		}
 		const thesauri = thesaurus ? [thesaurus, starterThesaurus()] : [starterThesaurus()];
-		return this.best(this.score(terms, thesauri, nearest), limit, accept);
+		return this.best(
+			terms.length > 0 ? this.score(terms, thesauri, nearest) : this.containing(typed),
+			limit,
+			accept,
+		);
 	}
 
-	private list(prefix: string, limit: number, accept: (entry: Entry<Value>) => boolean): Value[] {
-		const values: Value[] = [];
-		this.alphabetical.walk(prefix, (entry) => {
-			if (values.length < limit && accept(entry)) values.push(entry.value);
-			return values.length < limit;
+	private list(prefix: string, limit: number, accept?: (value: Value) => boolean): Value[] {
+		const found: Value[] = [];
+		this.alphabetical.walk(prefix, (slot) => {
+			const value = this.values[slot] as Value;
+			if (found.length < limit && (!accept || accept(value))) found.push(value);
+			return found.length < limit;
 		});
-		return values;
+		return found;
 	}
 
-	/** The texts with every term; failing that, with freer guesses, the ones with the most terms and at least half. */
+	/** A query of signs alone, such as `%`, is looked for as it is. */
+	private containing(signs: string): Scored {
+		const slots = new Int32Array(this.texts.length);
+		let count = 0;
+		this.texts.forEach((text, slot) => {
+			if (text.includes(signs)) slots[count++] = slot;
+		});
+		return { count, slots, scores: new Int32Array(count) };
+	}
+
 	private score(terms: readonly Term[], thesauri: readonly Thesaurus[], nearest: boolean): Scored {
-		let scored = scoreTexts(new Matcher(this.vocabulary, thesauri, false).match(terms), 0, this.lengths);
-		if (scored.count > 0 || !nearest) return scored;
-		const guessed = new Matcher(this.vocabulary, thesauri, true).match(terms);
-		const matched = guessed.filter(({ matches }) => matches.length > 0);
-		const hasWord = ({ term }: { term: Term }): boolean => term.value === null;
-		const spare = matched.length - Math.ceil(terms.length / 2);
-		if (spare < 0 || (guessed.some(hasWord) && !matched.some(hasWord))) return scored;
-		for (const misses of new Set([0, Math.min(1, spare), spare])) {
-			scored = scoreTexts(matched, misses, this.lengths);
-			if (scored.count > 0) break;
-		}
-		return scored;
+		const matched = new Matcher(this.vocabulary, thesauri).match(terms);
+		const scored = scoreFullMatches(matched, this.wordCounts);
+		return scored.count > 0 || !nearest ? scored : scoreNearest(matched, this.wordCounts);
 	}
 
 	private best({ count, slots, scores }: Scored, limit: number, accept?: (value: Value) => boolean): Value[] {
 		if (count === 0) return [];
-		const { rankOfSlot, byRank } = this.ranks();
+		const { rankOfSlot, slotOfRank } = this.ranks();
 		// Lower is better. The buffer is cut to `limit` each time it fills, and then only what beats the last gets in.
 		const kept = new Float64Array(Math.min(count, limit * 2) + 1);
 		let size = 0;
 		let worst = Number.POSITIVE_INFINITY;
 		for (let at = 0; at < count; at++) {
-			const rank = rankOfSlot[slots[at] as number] as number;
-			const key = (RANKS - (scores[at] as number)) * RANKS + rank;
-			if (key > worst || (accept && !accept((byRank[rank] as Entry<Value>).value))) continue;
+			const slot = slots[at] as number;
+			const key = (RANKS - (scores[at] as number)) * RANKS + (rankOfSlot[slot] as number);
+			if (key > worst || (accept && !accept(this.values[slot] as Value))) continue;
 			kept[size++] = key;
 			if (size < kept.length) continue;
 			size = limit;
 			worst = kept.sort()[limit] as number;
 		}
-		return Array.from(
-			kept.subarray(0, size).sort().subarray(0, limit),
-			(key) => (byRank[key % RANKS] as Entry<Value>).value,
-		);
+		const keys = kept.subarray(0, size).sort().subarray(0, limit);
+		return Array.from(keys, (key) => this.values[slotOfRank[key % RANKS] as number] as Value);
 	}
 
-	private ranks(): { rankOfSlot: Int32Array; byRank: Entry<Value>[] } {
-		if (this.order) return this.order;
-		const rankOfSlot = new Int32Array(this.lengths.length);
-		const byRank: Entry<Value>[] = [];
-		this.alphabetical.walk("", (entry) => {
-			rankOfSlot[entry.slot] = byRank.push(entry) - 1;
+	private ranks(): Ranks {
+		if (this.numbered) return this.numbered;
+		const rankOfSlot = new Int32Array(this.texts.length);
+		const slotOfRank = new Int32Array(this.slots.size);
+		let rank = 0;
+		this.alphabetical.walk("", (slot) => {
+			rankOfSlot[slot] = rank;
+			slotOfRank[rank++] = slot;
 			return true;
 		});
-		this.order = { rankOfSlot, byRank };
-		return this.order;
+		this.numbered = { rankOfSlot, slotOfRank };
+		return this.numbered;
 	}
 }

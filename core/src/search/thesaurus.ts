@@ -1,5 +1,5 @@
 import { readQuery } from "./query";
-import { Quality, type Spelling, sameWord, spell, startOfWord } from "./spelling";
+import { Quality, type Spelling, sameWord, spellingOf, startOfWord } from "./spelling";
 import type { Token } from "./tokens";
 import { tradeWords } from "./trade-words";
 import { Vocabulary, type Word } from "./vocabulary";
@@ -49,22 +49,20 @@ function asTyped(typed: Spelling, word: Spelling, guess: boolean): number {
 /** The rewordings of the first words of `terms`. With `guess`, the first may be unfinished or mistyped. */
 export function rewordings(thesaurus: Thesaurus, terms: readonly Token[], guess: boolean): Rewording[] {
 	const first = terms[0] as Token;
-	const typed = spell(first.text);
+	const typed = spellingOf(first);
 	const alike = first.value === null ? thesaurus.startingLike(typed) : thesaurus.withValue(first.value);
-	const all = alike.map((word): [Word<Entry>, number] => [word, asTyped(typed, word, guess)]);
+	const all = alike
+		.map((word): [Word<Entry>, number] => [word, asTyped(typed, word, guess)])
+		.filter(([, quality]) => quality > 0);
 	const known = all.filter(([, quality]) => quality > Quality.gender);
-	const guessed = guess && known.length === 0 ? [...all, ...thesaurus.mistyped(typed)] : [];
-	const rest = terms.slice(1).map((term) => spell(term.text));
+	const guessed = all.length === 0 && guess ? thesaurus.mistyped(typed) : all;
 	const found: Rewording[] = [];
-	for (const [word, firstQuality] of [...known, ...guessed]) {
-		if (firstQuality === 0) continue;
+	for (const [word, firstQuality] of known.length > 0 ? known : guessed) {
 		for (const { phrase, group } of word.postings) {
 			if (phrase.length > terms.length) continue;
-			const qualities = phrase.slice(1).map((token, at) => {
-				const next = rest[at] as Spelling;
-				// A cheap test first: `llave` starts dozens of phrases.
-				return next.text[0] === token.text[0] ? asTyped(next, spell(token.text), true) : 0;
-			});
+			const qualities = phrase
+				.slice(1)
+				.map((token, at) => asTyped(spellingOf(terms[at + 1] as Token), spellingOf(token), true));
 			const quality = Math.round((Math.min(firstQuality, ...qualities) * Quality.synonym) / Quality.same);
 			if (quality)
 				found.push({ length: phrase.length, phrases: group.filter((other) => other !== phrase), quality });

@@ -126,9 +126,8 @@ export function readPieces(text: string): Token[] {
 }
 
 const wordsIn = (list: string): Set<string> => new Set(list.split(" "));
-const stopWords = wordsIn(
-	"de del el la los las un una unos unas al en por x y o que tipo marca nro numero num no",
-);
+// Not `una`: without its tilde, that is the claw of a hammer.
+const stopWords = wordsIn("de del el la los las un unos al en por x y o que tipo marca nro numero num no");
 const setWords = wordsIn("juego juegos jgo set kit combo");
 const clauseRoles = new Map<string, Role>([
 	[",", Role.plain],
@@ -160,5 +159,6 @@ export function withRoles(pieces: readonly Token[]): Token[] {
 		if (clause === Role.without) clause = Role.plain;
 		tokens.push(token);
 	}
-	return tokens;
+	// On its own, `con` is the start of `conector`.
+	return tokens.length > 0 ? tokens : pieces.filter((piece) => piece.text !== ",").slice(-1);
 }

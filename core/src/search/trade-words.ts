@@ -40,14 +40,17 @@ tecle, polipasto, aparejo, diferencial
 pico, zapapico, piocha, picota, talacho
 azadón, azada
 machete, cuchillo de monte, rula, peinilla
-rastrillo, escoba de jardín, barrehojas
+escoba de jardín, escoba metálica, barrehojas
+manguera de riego, manguera de jardín
+tijera de podar, podadera, tijera de poda
 motoguadaña, desbrozadora, desmalezadora, guadaña, chapeadora
 orilladora, bordeadora
 cortacésped, podadora, cortadora de césped, cortadora de zacate, cortadora de pasto
 zacate, césped, pasto, grama
 fumigador, pulverizador, bomba de espalda, atomizador, rociador
 aspersor, regador
-esmeriladora, amoladora, esmeril angular, pulidora, radial, metabo
+esmeriladora, amoladora, esmeril angular, radial, metabo
+pulidora, amoladora, esmeril angular
 taladro percutor, rotomartillo, martillo perforador
 taladro, agujereadora
 caladora, sierra de vaivén
@@ -147,6 +150,9 @@ pegamento, adhesivo, goma de pegar, cola, pegante
 pistola de calafateo, pistola calafateadora, pistola para silicón, pistola aplicadora
 lija de agua, lija al agua
 concreto, hormigón
+batidora de concreto, mezcladora de concreto, hormigonera, revolvedora, trompo
+repello, revoque, pañete, enlucido
+block, bloque
 fragua, pastina, boquilla para cerámica
 gypsum, tablaroca, durlock, drywall, pladur
 plywood, triplay, contrachapado, terciado, madera contrachapada
@@ -167,7 +173,17 @@ anteojos, lentes, gafas, antiparras, monogafas
 mascarilla, cubrebocas, barbijo, tapabocas, respirador
 careta, máscara
 orejeras, protector auditivo
-capa, impermeable, poncho
+capa, impermeable, poncho, traje de lluvia
+overol, mameluco, kimono
+zapato de seguridad, botín de seguridad, bota de seguridad
+delantal, mandil, peto
+carnaza, descarne
+abanico, ventilador
+cilindro de gas, garrafa, bombona
+gasolina, nafta, naftero
+inyector de grasa, engrasadora, grasera
+machuelo, macho de roscar
+tarraja, terraja
 hule, goma, caucho
 hierro, fierro
 bronce, latón
@@ -184,7 +200,7 @@ dorado, oro
 transparente, cristal, incoloro
 blanco, bco, blco
 blanca, bca
-negro, ngo
+negro, ngo, ngr
 grande, gde
 pequeño, chico
 general, gral

@@ -1,6 +1,8 @@
 import { mistypedAbbreviation, mistypedWord, type Spelling, spell } from "./spelling";
 import type { Token } from "./tokens";
 
+const SHORTEST_MISTYPED = 4;
+
 export interface Word<Posting> extends Spelling {
 	value: number | null;
 	unit: string;
@@ -15,7 +17,13 @@ const keyOf = ({ text, unit, dotted }: Pick<Token, "text" | "unit" | "dotted">):
 function shelvesOf({ text, sound, value, unit }: Word<unknown>): string[] {
 	const start = `start ${text.slice(0, 2)}`;
 	if (value !== null) return [start, `value ${value}`, ...(unit ? [`unit ${unit}`] : [])];
-	return [start, `initial ${text[0]}`, `sound ${sound.slice(0, 2)}`, `length ${sound.length}`];
+	return [
+		start,
+		`initial ${text[0]}`,
+		`sound ${sound.slice(0, 2)}`,
+		`length ${sound.length}`,
+		`end ${text.slice(-4)}`,
+	];
 }
 
 /** The different words and sizes of a set of texts. */
@@ -67,9 +75,18 @@ export class Vocabulary<Posting> {
 		);
 	}
 
+	/** The compounds that end in this word: `electrobomba` for `bomba`. */
+	endingIn(text: string): Word<Posting>[] {
+		if (text.length < 5) return [];
+		return this.shelf(`end ${text.slice(-4)}`).filter(
+			(word) => word.text.length > text.length + 2 && word.text.endsWith(text),
+		);
+	}
+
 	/** The words that the typed one may be a slip for, each with its quality. */
 	mistyped(typed: Spelling): [Word<Posting>, number][] {
 		const found: [Word<Posting>, number][] = [];
+		if (typed.text.length < SHORTEST_MISTYPED) return found;
 		const consider = (shelf: string, judge: typeof mistypedWord): void => {
 			for (const word of this.shelf(shelf)) {
 				const quality = judge(typed, word);
