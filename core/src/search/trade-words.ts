@@ -153,6 +153,7 @@ concreto, hormigón
 batidora de concreto, mezcladora de concreto, hormigonera, revolvedora, trompo
 repello, revoque, pañete, enlucido
 block, bloque
+flete, acarreo, transporte de carga
 fragua, pastina, boquilla para cerámica
 gypsum, tablaroca, durlock, drywall, pladur
 plywood, triplay, contrachapado, terciado, madera contrachapada
