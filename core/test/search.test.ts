@@ -110,6 +110,11 @@ test("nothing is offered for an unknown thing, even in a known size", () => {
 	expect(found("xilófono 1/2")).toEqual([]);
 });
 
+test("a trade word is not taken for a slip", () => {
+	expect(found("pada")).toEqual(["Pala cuadrada"]);
+	expect(found("pita")).toEqual([]);
+});
+
 test("case 24: signs are plain text", () => {
 	expect(found("%")).toEqual(["Alcohol 70%"]);
 	expect(found("'")).toEqual(["Llave ajustable 12'", "Llave de cruz 18'", "Perico cromado 10'"]);

@@ -58,19 +58,19 @@ export class Matcher {
 				cover(at, 1, direct);
 				cover(at, 1, this.split(typed));
 				if (next?.value === null) cover(at, 2, this.joined(term.text, next.text));
-				// What starts a word of the list is more likely unfinished than wrong.
-				if (!known && !this.startsWord(typed)) cover(at, 1, this.mistyped(typed));
 			} else {
 				cover(at, 1, this.size(term, term.value));
 				if (term.spoken) cover(at, 1, this.word(spell(term.spoken), !next));
 			}
-			for (const thesaurus of this.thesauri) {
-				for (const { length, phrases, quality } of rewordings(thesaurus, terms.slice(at), !known)) {
-					for (const phrase of phrases) {
-						if (this.rewordingsLeft-- > 0) cover(at, length, this.phrase(phrase, quality, 2));
-					}
+			const reworded = this.thesauri.flatMap((thesaurus) => rewordings(thesaurus, terms.slice(at), !known));
+			for (const { length, phrases, quality } of reworded) {
+				for (const phrase of phrases) {
+					if (this.rewordingsLeft-- > 0) cover(at, length, this.phrase(phrase, quality, 2));
 				}
 			}
+			// A trade word is no slip (flete, filete), and what starts a word of the list is more likely unfinished.
+			known ||= reworded.some(({ quality }) => quality === Quality.synonym);
+			if (!known && !this.startsWord(spellingOf(term))) cover(at, 1, this.mistyped(spellingOf(term)));
 		}
 		return matched;
 	}
