@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
+	style?: StyleProp<ViewStyle>;
+	onPress?: () => unknown;
+}
+
+/** The base of everything that is tapped: a role, a thumb's height, and a sign that it was pressed. */
+export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactNode {
+	return (
+		<Pressable
+			role="button"
+			{...rest}
+			onPress={() => onPress?.()}
+			style={({ pressed }) => [
+				styles.target,
+				style,
+				pressed && styles.pressed,
+				rest.disabled && styles.disabled,
+			]}
+		/>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	target: { minHeight: theme.sizes.touch },
+	pressed: { opacity: 0.65 },
+	disabled: { opacity: 0.45 },
+}));

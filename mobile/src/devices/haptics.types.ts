@@ -1,0 +1,1 @@
+export type Haptics = Record<"tap" | "success" | "failure", () => void>;

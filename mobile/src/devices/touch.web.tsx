@@ -1,0 +1,13 @@
+import { Fragment } from "react";
+import { ScrollView } from "react-native";
+import type { Touch } from "./touch.types";
+
+export const touch: Touch = {
+	Root: Fragment,
+	AboveKeyboard: Fragment,
+	FormScroll: ({ children }) => (
+		<ScrollView contentContainerStyle={{ flexGrow: 1 }} keyboardShouldPersistTaps="handled">
+			{children}
+		</ScrollView>
+	),
+};

@@ -1,0 +1,3 @@
+import type { documents as spanish } from "../es/documents";
+
+export const documents: typeof spanish = {};

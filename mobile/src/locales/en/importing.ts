@@ -1,0 +1,3 @@
+import type { importing as spanish } from "../es/importing";
+
+export const importing: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { inventory as spanish } from "../es/inventory";
+
+export const inventory: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { purchases as spanish } from "../es/purchases";
+
+export const purchases: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { sync as spanish } from "../es/sync";
+
+export const sync: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { tax as spanish } from "../es/tax";
+
+export const tax: typeof spanish = {};

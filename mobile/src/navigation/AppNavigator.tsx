@@ -1,0 +1,81 @@
+import { shopName } from "@pos/core/api/company";
+import { colors } from "@pos/core/tokens";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+	CommonActions,
+	DefaultTheme,
+	type NavigationAction,
+	NavigationContainer,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ComponentProps, ComponentType, ReactNode } from "react";
+import { useWide } from "@/components/ui";
+import { useCompany } from "@/store/session";
+import { linking, stateShowing } from "./linking";
+import { screens } from "./registry";
+import { ScreenFrame } from "./ScreenFrame";
+import { TabBar } from "./TabBar";
+import { isTabRoot, type TabRoot, tabName, tabRoots } from "./tabs";
+import type { ScreenName } from "./types";
+
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const theme = {
+	...DefaultTheme,
+	colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page },
+};
+
+const sharedScreens = (Object.keys(screens) as ScreenName[]).filter((name) => !isTabRoot(name));
+
+/** Asking for a tab's root by its plain name goes to that tab, from anywhere. */
+function toTab<Action extends NavigationAction>(action: Action): Action {
+	const { name, params } = (action.payload ?? {}) as { name?: string; params?: object };
+	if (!isTabRoot(name)) return action;
+	return CommonActions.navigate(tabName(name), { screen: name, params, pop: true }) as Action;
+}
+
+const tabRouter: ComponentProps<typeof Tabs.Navigator>["UNSTABLE_router"] = (router) => ({
+	getStateForAction: (state, action, options) => router.getStateForAction(state, toTab(action), options),
+});
+
+function TabStack({ root }: { root: TabRoot }): ReactNode {
+	return (
+		<Stack.Navigator
+			screenLayout={({ route, children }) => (
+				<ScreenFrame name={route.name as ScreenName}>{children}</ScreenFrame>
+			)}
+			screenOptions={{ headerShown: false }}
+		>
+			{[root, ...sharedScreens].map((name) => (
+				<Stack.Screen component={screens[name].component as ComponentType} key={name} name={name} />
+			))}
+		</Stack.Navigator>
+	);
+}
+
+export function AppNavigator({ opensOn }: { opensOn?: ScreenName }): ReactNode {
+	const wide = useWide();
+	const title = shopName(useCompany());
+	return (
+		<NavigationContainer
+			documentTitle={{ formatter: () => title }}
+			initialState={opensOn && stateShowing(opensOn)}
+			linking={linking}
+			theme={theme}
+		>
+			<Tabs.Navigator
+				backBehavior="history"
+				screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
+				tabBar={(props) => <TabBar {...props} />}
+				UNSTABLE_router={tabRouter}
+			>
+				{tabRoots.map((root) => (
+					<Tabs.Screen key={root} name={tabName(root)}>
+						{() => <TabStack root={root} />}
+					</Tabs.Screen>
+				))}
+			</Tabs.Navigator>
+		</NavigationContainer>
+	);
+}
