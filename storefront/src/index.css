@@ -23,6 +23,10 @@
 		@apply outline-2 outline-offset-2 outline-brand;
 	}
 
+	:is(input, textarea):focus-visible {
+		@apply -outline-offset-1;
+	}
+
 	button:enabled {
 		cursor: pointer;
 	}

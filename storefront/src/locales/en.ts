@@ -65,7 +65,7 @@ export const en: typeof es = {
 	request: "Request {{reference}}",
 	pickupCode: "Pickup code",
 	yourMessage: "Your message",
-	keepLink: "Keep this link: the answer shows here as soon as it comes.",
+	keepLink: "Keep this link: any news shows here.",
 	keepInWhatsApp: "Save in WhatsApp",
 	seeProduct: "See {{name}}",
 	cancel: "Cancel request",

@@ -116,11 +116,13 @@ export function RequestForm({ request, action, firstMessage = "", onSent }: Requ
 				value={name}
 			/>
 			{!isUnlisted && request.kind !== "notify" && messageField}
-			{otherProblem && <Notice tone="bad">{explain(otherProblem)}</Notice>}
-			{send.data?.token === null && <Notice tone="info">{t("alreadySent")}</Notice>}
-			<Button disabled={send.isPending} type="submit">
-				{send.isPending ? t("sending") : action}
-			</Button>
+			<div className="bottom-0 flex flex-col gap-3 desktop:sticky">
+				{otherProblem && <Notice tone="bad">{explain(otherProblem)}</Notice>}
+				{send.data?.token === null && <Notice tone="info">{t("alreadySent")}</Notice>}
+				<Button disabled={send.isPending} type="submit">
+					{send.isPending ? t("sending") : action}
+				</Button>
+			</div>
 			<p className="text-xs text-textMuted">{t("privacy")}</p>
 		</form>
 	);
