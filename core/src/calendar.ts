@@ -16,3 +16,9 @@ export const formatDay = (day: Day): string => dayjs.utc(day).format("DD/MM/YYYY
 export const formatTime = (instant: Instant): string => shopClock(instant).format("HH:mm");
 
 export const formatDateTime = (instant: Instant): string => shopClock(instant).format("DD/MM/YYYY HH:mm");
+
+/** A month given as `YYYY-MM`: its first day, and the first day of the next. */
+export const monthBounds = (month: string): { first: Day; next: Day } => ({
+	first: `${month}-01`,
+	next: dayjs.utc(`${month}-01`).add(1, "month").format("YYYY-MM-DD"),
+});

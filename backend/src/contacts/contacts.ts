@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { type Contact, type NewContact, newContactSchema } from "@pos/core/api/contacts";
 import { parseInput } from "@pos/core/api/issues";
 import { foldText } from "@pos/core/text";
-import type { Selectable } from "kysely";
+import { type Expression, type Selectable, type SqlBool, sql } from "kysely";
+import { contains } from "../db/contains";
 import type { Db, Tx } from "../db/database";
 import { storeFlag } from "../db/stored";
 import type { Tables } from "../db/tables/all";
@@ -15,6 +16,17 @@ export const toContact = ({ searchText, ...row }: ContactRow): Contact => ({
 	marketingOptIn: row.marketingOptIn === 1,
 	exemption: row.exemption === null ? null : JSON.parse(row.exemption),
 });
+
+/** Every typed word is in the name, ID, email or phone. The last two are stored without hyphens. */
+export function matchesContact(typed: string): Expression<SqlBool> {
+	const words = foldText(typed)
+		.replace(/(\d)-(?=\d)/g, "$1")
+		.split(/\s+/);
+	return sql`(${sql.join(
+		words.map((word) => contains("searchText", word)),
+		sql` and `,
+	)})`;
+}
 
 export async function findContact(db: Db, id: string): Promise<Contact | undefined> {
 	const row = await db.selectFrom("contacts").selectAll().where("id", "=", id).executeTakeFirst();

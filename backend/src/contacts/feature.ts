@@ -1,11 +1,9 @@
 import { contactRoutes } from "@pos/core/api/contacts";
-import { foldText } from "@pos/core/text";
 import { sql } from "kysely";
-import { contains } from "../db/contains";
 import { readCursor, textKey, toPage } from "../db/paging";
 import { found } from "../http/errors";
 import type { Feature } from "../http/feature";
-import { createContact, findContact, toContact, updateContact } from "./contacts";
+import { createContact, findContact, matchesContact, toContact, updateContact } from "./contacts";
 
 export const contacts: Feature = ({ context: { database }, handle }) => {
 	handle(contactRoutes.list, async ({ query }) => {
@@ -16,12 +14,7 @@ export const contacts: Feature = ({ context: { database }, handle }) => {
 			select = select.where(
 				sql<boolean>`("searchText", id) > (select "searchText", id from contacts where id = ${after})`,
 			);
-		// IDs and phones are stored without the hyphens that people type.
-		for (const word of foldText(query.q ?? "")
-			.replace(/(\d)-(?=\d)/g, "$1")
-			.match(/\S+/g) ?? []) {
-			select = select.where(contains("searchText", word));
-		}
+		if (query.q) select = select.where(matchesContact(query.q));
 		const rows = await select
 			.orderBy("searchText")
 			.orderBy("id")

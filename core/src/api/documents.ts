@@ -11,6 +11,7 @@ import {
 	email,
 	id,
 	instant,
+	month,
 	pageOf,
 	pageQuery,
 	percent,
@@ -184,12 +185,10 @@ export const documentRequestSchema = z.object({
 	cashTendered: amount.optional(),
 	/** The total that the till showed. If the server's differs, an online sale is refused. */
 	shownTotal: amount.optional(),
-	/** The sale that a note adjusts. */
+	/** On a note, the sale that it adjusts. On a sale, the quote that it converts, at the quoted prices. */
 	refDocId: id.nullish(),
 	reason: text(180, 3).optional(),
 	validUntil: day.optional(),
-	/** The quote that this sale converts, at its prices. */
-	quoteId: id.optional(),
 	/** The customer's hold that this sale collects. */
 	holdId: id.optional(),
 	offline: z.boolean().optional(),
@@ -210,6 +209,30 @@ export type DocumentWarning = z.output<typeof warningSchema>;
 
 const issuedDocumentSchema = documentSchema.extend({ warnings: z.array(warningSchema) });
 export type IssuedDocument = z.output<typeof issuedDocumentSchema>;
+
+const returnableLineSchema = z.object({
+	line: lineSchema,
+	/** What earlier credit notes took of it. */
+	returned: lineSchema.pick({
+		qty: true,
+		baseQty: true,
+		gross: true,
+		discount: true,
+		tax: true,
+		exempt: true,
+	}),
+});
+export type ReturnableLine = z.output<typeof returnableLineSchema>;
+
+const adjustmentsSchema = z.object({
+	/** The notes on this document, and any document that replaced or converted it. */
+	related: z.array(documentSummarySchema),
+	/** The sale's lines, then its debit notes'. A credit note's `refLine` is a place in this list. */
+	returnable: z.array(returnableLineSchema),
+	refunded: z.number(),
+	refundable: z.number(),
+});
+export type Adjustments = z.output<typeof adjustmentsSchema>;
 
 export const documentRoutes = {
 	issue: route({
@@ -275,5 +298,39 @@ export const documentRoutes = {
 		params: byId,
 		body: z.object({ to: email, requestId: id.optional() }),
 		reply: done,
+	}),
+	adjustments: route({
+		method: "GET",
+		path: "/documents/:id/adjustments",
+		summary: "A document's notes, and what can still be returned",
+		access: "sell",
+		params: byId,
+		reply: adjustmentsSchema,
+	}),
+	reissue: route({
+		method: "POST",
+		path: "/documents/:id/reissue",
+		summary:
+			"Replace a rejected document, with today's company, customer and CABYS data. Nothing moves again",
+		access: "sell",
+		params: byId,
+		body: z.object({ id, type: z.enum(["ticket", "invoice"]).optional(), customerId: id.nullish() }),
+		reply: documentSchema,
+	}),
+	cancel: route({
+		method: "POST",
+		path: "/documents/:id/cancel",
+		summary: "Reverse a rejected document's goods and money. For a sale, the refund limit applies",
+		access: "sell",
+		params: byId,
+		reply: documentSchema,
+	}),
+	exportMonth: route({
+		method: "GET",
+		path: "/documents/export",
+		summary: "A month for the accountant: a ZIP with a CSV, the signed XML files and Hacienda's replies",
+		access: "manage",
+		query: z.object({ month }),
+		reply: "application/zip",
 	}),
 };

@@ -34,6 +34,9 @@ export const quantity = withDecimals(z.number().min(0).max(MAX_QUANTITY), 3);
 export const positiveQuantity = withDecimals(z.number().positive().max(MAX_QUANTITY), 3);
 export const percent = z.number().min(0).max(100);
 export const day = z.iso.date();
+export const month = z
+	.string()
+	.refine((value) => /^2\d{3}-(0[1-9]|1[0-2])$/.test(value), because("invalid_date"));
 export const instant = z.iso.datetime({ offset: true });
 
 export const email = z

@@ -1,0 +1,29 @@
+import type { User } from "@pos/core/api/access";
+import type { Company } from "@pos/core/api/company";
+import type { Document, DocumentRequest, DocumentWarning } from "@pos/core/api/documents";
+import type { Rate } from "@pos/core/api/lookups";
+
+/** A request with everything that the server knows about it before pricing. */
+export interface Order {
+	request: DocumentRequest;
+	company: Company;
+	/** Whose sale it is. */
+	seller: User;
+	/** Who posted it: for a queued sale, whoever signed in next. */
+	sender: User;
+	/** The owner is issuing a kept sale, and vouches for it. */
+	overruled: boolean;
+	soldAt: number;
+	/** Fetched before the transaction, and only when dollars are involved. */
+	rate: Rate | null;
+}
+
+/** A document that lacks only its number, key and signature. */
+export interface Draft {
+	content: Omit<
+		Document,
+		"env" | "consecutive" | "key" | "issuer" | "status" | "authorityMessage" | "resolution"
+	>;
+	usdToCrc: number | null;
+	warnings: DocumentWarning[];
+}

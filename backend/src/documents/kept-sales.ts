@@ -1,0 +1,155 @@
+import type { User } from "@pos/core/api/access";
+import type { Document, DocumentRequest, IssuedDocument } from "@pos/core/api/documents";
+import type { Page } from "@pos/core/api/fields";
+import type { KeptSale } from "@pos/core/api/kept-sales";
+import { Refusal, wordRefusal } from "@pos/core/refusal";
+import { toIso } from "@pos/core/time";
+import { readCompany } from "../company/company";
+import type { Context } from "../context";
+import type { Db, Tx } from "../db/database";
+import { numberKey, readCursor, toPage } from "../db/paging";
+import { found } from "../http/errors";
+import { issueDocument, rateFor, type Submission, sellerOf } from "./issue";
+import { findRecord } from "./store";
+
+const isPaidOffline = ({ offline, type }: DocumentRequest): boolean =>
+	Boolean(offline) && (type === "ticket" || type === "invoice");
+
+export async function keepSale(tx: Tx, submission: Submission, cause: Refusal): Promise<void> {
+	const { request } = submission;
+	if (!isPaidOffline(request)) throw cause;
+	const { env } = await readCompany(tx.db);
+	if (request.env && request.env !== env) throw new Refusal("other_environment");
+	if (await findRecord(tx.db, request.id)) return;
+	const seller = await sellerOf(tx.db, submission);
+	await tx.db
+		.insertInto("keptSales")
+		.values({
+			id: request.id,
+			env,
+			request: JSON.stringify({ ...request, soldBy: seller.id, soldAt: request.soldAt ?? toIso(tx.now) }),
+			sellerId: seller.id,
+			cause: JSON.stringify(cause.toBody()),
+			keptAt: tx.now,
+			discarded: 0,
+		})
+		.onConflict((conflict) => conflict.column("id").doNothing())
+		.execute();
+	tx.announce("documents");
+}
+
+/** A repeat of a kept sale is tried afresh, unless the owner has given it up. */
+async function releaseKeptSale(tx: Tx, id: string): Promise<void> {
+	const kept = await tx.db
+		.deleteFrom("keptSales")
+		.where("id", "=", id)
+		.returning("discarded")
+		.executeTakeFirst();
+	if (kept?.discarded) throw new Refusal("sale_discarded");
+}
+
+/** Issues a document. A sale that was already paid is never lost to a refusal: it is kept for the owner. */
+export async function issueOrKeep(context: Context, submission: Submission): Promise<IssuedDocument> {
+	const { request } = submission;
+	const rate = await rateFor(context, request);
+	try {
+		return await context.database.write(async (tx) => {
+			if (request.offline) await releaseKeptSale(tx, request.id);
+			return issueDocument(context, tx, submission, rate);
+		});
+	} catch (error) {
+		if (!(error instanceof Refusal) || error.code === "sale_discarded" || !isPaidOffline(request))
+			throw error;
+		await context.database.write((tx) => keepSale(tx, submission, error));
+		const causeIn = (language: "es" | "en"): string => wordRefusal(error.code, error.details, language);
+		throw new Refusal("sale_kept_for_owner", {
+			cause: error.code,
+			causeEs: causeIn("es"),
+			causeEn: causeIn("en"),
+		});
+	}
+}
+
+export async function listKeptSales(
+	db: Db,
+	page: { limit: number; cursor?: string },
+): Promise<Page<KeptSale>> {
+	const rows = await db
+		.selectFrom("keptSales")
+		.innerJoin("users", "users.id", "keptSales.sellerId")
+		.selectAll("keptSales")
+		.select(["name", "email"])
+		.where("discarded", "=", 0)
+		.where("env", "=", (await readCompany(db)).env)
+		.where("seq", ">", readCursor(page.cursor, numberKey) ?? 0)
+		.orderBy("seq")
+		.limit(page.limit + 1)
+		.execute();
+	return toPage(
+		rows,
+		page.limit,
+		(row) => row.seq,
+		(row) => ({
+			id: row.id,
+			request: JSON.parse(row.request),
+			sellerName: row.name ?? row.email,
+			keptAt: toIso(row.keptAt),
+			cause: JSON.parse(row.cause),
+		}),
+	);
+}
+
+/** The request as the owner vouches for it. If its total has changed, its first way of paying takes the whole. */
+function asOverruled(
+	kept: DocumentRequest,
+	changes: Partial<DocumentRequest>,
+	keepPayments: boolean,
+): DocumentRequest {
+	const { shownTotal, payments, cashTendered, ...request } = { ...kept, ...changes };
+	return keepPayments
+		? { ...request, payments, cashTendered }
+		: { ...request, paymentMethod: payments?.[0]?.method ?? request.paymentMethod };
+}
+
+export async function issueKeptSale(
+	context: Context,
+	owner: User,
+	id: string,
+	changes: Partial<DocumentRequest>,
+): Promise<Document> {
+	const { read } = context.database;
+	const row = await read.selectFrom("keptSales").selectAll().where("id", "=", id).executeTakeFirst();
+	if (!row) return found(await findRecord(read, id)).document;
+	const kept: DocumentRequest = { ...JSON.parse(row.request), env: row.env };
+	// An expired or missing quote must not stand in the way: the lines carry the prices that were paid.
+	if (kept.refDocId) kept.refDocId = null;
+	const rate = await rateFor(context, kept);
+	const attempt = (keepPayments: boolean): Promise<IssuedDocument> =>
+		context.database.write(async (tx) => {
+			await releaseKeptSale(tx, id);
+			return issueDocument(
+				context,
+				tx,
+				{ request: asOverruled(kept, changes, keepPayments), sender: owner, overruled: true },
+				rate,
+			);
+		});
+	const { warnings, ...document } = await attempt(true).catch((error: unknown) => {
+		if (error instanceof Refusal && ["payments_do_not_add_up", "cash_too_little"].includes(error.code))
+			return attempt(false);
+		throw error;
+	});
+	return document;
+}
+
+export async function discardKeptSale(tx: Tx, id: string): Promise<void> {
+	found(
+		await tx.db
+			.updateTable("keptSales")
+			.set({ discarded: 1 })
+			.where("id", "=", id)
+			.returning("id")
+			.executeTakeFirst(),
+	);
+	tx.announce("documents");
+}
