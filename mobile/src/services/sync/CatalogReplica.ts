@@ -1,0 +1,133 @@
+import type { CatalogChanges } from "@pos/core/api/live";
+import type { CatalogItem } from "@pos/core/api/products";
+import { Catalog } from "@pos/core/catalog/catalog";
+import { createStore } from "zustand/vanilla";
+import { CatalogLog, type CatalogPosition, type LoggedChanges } from "../../db/CatalogLog";
+import type { LocalDatabase } from "../../db/database";
+import { type Quantities, quantitiesAfter, type StockEffect } from "./pendingStock";
+
+export interface ReplicaState {
+	/** Goes up whenever `shown` changes. */
+	revision: number;
+	/** The stored copy has been read. */
+	loaded: boolean;
+	/** From 0 to 1 while a catch-up of several pages runs. */
+	progress: number | null;
+}
+
+const START: CatalogPosition = { epoch: "", version: 0 };
+
+/** The device's copy of the catalogue, which moves only from one whole version to a later one. */
+export class CatalogReplica {
+	/** What screens see: the server's products, less the sales that it may not have yet. */
+	readonly shown = new Catalog();
+	readonly state = createStore<ReplicaState>(() => ({ revision: 0, loaded: false, progress: null }));
+	position = START;
+	private readonly log: CatalogLog;
+	private readonly serverItems = new Map<string, CatalogItem>();
+	private effects: readonly StockEffect[] = [];
+	private pending = new Map<string, Quantities>();
+
+	constructor(db: LocalDatabase) {
+		this.log = new CatalogLog(db);
+	}
+
+	readonly serverItem = (id: string): CatalogItem | undefined => this.serverItems.get(id);
+
+	/** Drops what is in memory. The stored copy stays. */
+	async unload(): Promise<void> {
+		this.forget();
+		this.publish({ loaded: false, progress: null });
+		await this.log.flushed();
+	}
+
+	async load(): Promise<void> {
+		await this.log.replay((changes) => this.take(changes));
+		this.publish({ loaded: true });
+	}
+
+	/** Takes changes from the stream or a fetch, in any order and any number of times. True if nothing is missing. */
+	accept(changes: CatalogChanges): boolean {
+		if (changes.epoch !== this.position.epoch) this.startOver(changes.epoch);
+		if (changes.since > this.position.version) return false;
+		if (changes.version > this.position.version) {
+			this.take(changes);
+			void this.log.append(changes);
+			this.publish({});
+		}
+		return !changes.more;
+	}
+
+	/** Fetches pages until the copy is current. */
+	async catchUp(fetchAfter: (version: number) => Promise<CatalogChanges>): Promise<void> {
+		try {
+			for (;;) {
+				const since = this.position.version;
+				const changes = await fetchAfter(since);
+				// A server behind the device has lost history, as when its files are copied back by hand.
+				if (changes.version < since) this.startOver(changes.epoch);
+				if (this.accept(changes)) break;
+				this.state.setState({ progress: Math.min(this.serverItems.size / (changes.total || 1), 0.99) });
+			}
+		} finally {
+			if (this.state.getState().progress !== null) this.state.setState({ progress: null });
+		}
+	}
+
+	flushed(): Promise<void> {
+		return this.log.flushed();
+	}
+
+	compact(): Promise<void> {
+		return this.log.compact(this.serverItems, () => this.position);
+	}
+
+	showPending(effects: readonly StockEffect[]): void {
+		this.effects = effects;
+		if (this.show([], [])) this.publish({});
+	}
+
+	setSynonyms(groups: string[][]): void {
+		this.shown.setSynonyms(groups);
+		this.publish({});
+	}
+
+	private take({ epoch, version, items, removedIds }: LoggedChanges): void {
+		this.position = { epoch, version };
+		for (const item of items) this.serverItems.set(item.id, item);
+		for (const id of removedIds) this.serverItems.delete(id);
+		this.show(items, removedIds);
+	}
+
+	/** Passes on the server's changes, and the products whose pending quantities moved. True if there were any. */
+	private show(changed: readonly CatalogItem[], removedIds: readonly string[]): boolean {
+		const before = this.pending;
+		this.pending = quantitiesAfter(this.effects, this.serverItem);
+		const moved = [...new Set([...before.keys(), ...this.pending.keys()])]
+			.filter((id) => before.get(id)?.stock !== this.pending.get(id)?.stock)
+			.flatMap((id) => this.serverItems.get(id) ?? []);
+		const items = [...changed, ...moved].map((item) => {
+			const pending = this.pending.get(item.id);
+			return pending ? { ...item, ...pending } : item;
+		});
+		this.shown.apply(items, removedIds);
+		return items.length > 0;
+	}
+
+	private startOver(epoch: string): void {
+		this.forget();
+		this.position = { epoch, version: 0 };
+		void this.log.clear();
+		this.publish({});
+	}
+
+	private forget(): void {
+		this.position = START;
+		this.serverItems.clear();
+		this.shown.clear();
+	}
+
+	private publish(changes: Partial<ReplicaState>): void {
+		this.state.setState(({ revision }) => ({ ...changes, revision: revision + 1 }));
+	}
+}

@@ -1,0 +1,223 @@
+import { Refusal } from "@pos/core/refusal";
+import { createStore } from "zustand/vanilla";
+import type { LocalDatabase } from "../../db/database";
+import { addToQueue, type QueueRow, readQueue, removeFromQueue, saveAsTried, saveRefusal } from "../../db/queueRows";
+import type { CatalogReplica } from "./CatalogReplica";
+import { coalesce } from "./coalesce";
+import { maySend, sendJob } from "./jobs";
+import { type Link, SLOW_AFTER_MS } from "./Link";
+import { quantitiesAfter, type StockEffect } from "./pendingStock";
+import type { Clock, Till } from "./ports";
+
+export type QueueItem = Pick<QueueRow, "id" | "createdAt" | "job" | "refusal">;
+
+export interface OutboxState {
+	/** What the server does not have, oldest first. An item with a refusal is stuck. */
+	items: QueueItem[];
+	/** Items kept for another company's server. */
+	elsewhere: number;
+}
+
+interface Entry extends QueueRow {
+	/** The server has it. It leaves the queue once the catalogue is known to include it. */
+	sent?: boolean;
+	faults?: number;
+	/** Set while the person who made it waits for the answer. */
+	waiter?: { resolve: (reply: unknown) => void; reject: (refusal: Refusal) => void };
+}
+
+interface OutboxParts {
+	db: LocalDatabase;
+	link: Link;
+	clock: Clock;
+	replica: CatalogReplica;
+	/** True once the catalogue is current as of the call. */
+	catchUp: () => Promise<boolean>;
+}
+
+const SETTLE_EVERY = 200;
+/** An item on which the server fails this often stops holding up the others, and is still tried. */
+const FAULTS_BEFORE_PASSING = 3;
+
+/** A lapsed session, a busy server or a failing one says nothing about the item. */
+const isFinal = ({ status }: Refusal): boolean => status < 500 && status !== 401 && status !== 429;
+
+/** Everything that the device owes the server: stored first, then sent in order until it is answered. */
+export class Outbox {
+	readonly state = createStore<OutboxState>(() => ({ items: [], elsewhere: 0 }));
+	till: Till | null = null;
+	private readonly parts: OutboxParts;
+	private entries: Entry[] = [];
+	private readonly submitting = new Map<string, Promise<unknown>>();
+
+	constructor(parts: OutboxParts) {
+		this.parts = parts;
+	}
+
+	async load(shopId: string): Promise<void> {
+		const rows = await readQueue(this.parts.db);
+		this.entries = rows.filter((row) => row.shopId === shopId);
+		this.state.setState({ elsewhere: rows.length - this.entries.length });
+		this.publish();
+	}
+
+	/** The server's reply if it comes in time, or undefined if the item stays queued. A prompt refusal is thrown. */
+	submit(row: Omit<QueueRow, "tried" | "refusal">): Promise<unknown> {
+		const outcome =
+			this.submitting.get(row.id) ?? this.storeAndSend(row).finally(() => this.submitting.delete(row.id));
+		this.submitting.set(row.id, outcome);
+		return outcome;
+	}
+
+	async retry(id: string): Promise<void> {
+		const entry = this.entries.find((each) => each.id === id);
+		if (!entry) return;
+		await saveRefusal(this.parts.db, id, null);
+		entry.refusal = null;
+		this.publish();
+		await this.drain();
+	}
+
+	async discard(id: string): Promise<void> {
+		await this.remove(this.entries.filter((entry) => entry.id === id && entry.refusal));
+	}
+
+	readonly drain = coalesce(async (): Promise<void> => {
+		let sent = 0;
+		for (const entry of [...this.entries]) {
+			if (!this.till) break;
+			if (entry.sent || entry.refusal || !this.entries.includes(entry)) continue;
+			if (!maySend(this.till.role, entry.job) && !entry.waiter) continue;
+			if (!entry.tried) await this.markAllTried();
+			if (!(await this.send(entry))) {
+				for (const each of this.entries) each.waiter?.resolve(undefined);
+				break;
+			}
+			if (++sent % SETTLE_EVERY === 0) void this.settle();
+		}
+		void this.settle();
+	});
+
+	/** Forgets what was sent, once the catalogue on disk includes it. */
+	readonly settle = coalesce(async (): Promise<void> => {
+		const sent = this.entries.filter((entry) => entry.sent);
+		if (sent.length === 0) return;
+		this.publish();
+		if (!(await this.parts.catchUp())) return;
+		await this.parts.replica.flushed();
+		await this.remove(sent.filter((entry) => entry.sent && !entry.waiter)).catch(console.warn);
+	});
+
+	private async storeAndSend(row: Omit<QueueRow, "tried" | "refusal">): Promise<unknown> {
+		const { db, link, clock } = this.parts;
+		const online = !link.offline;
+		const known = this.entries.find((each) => each.id === row.id);
+		const entry: Entry = known ?? { ...row, tried: online, refusal: null };
+		if (!known) {
+			if (online) this.pin([entry], [...this.effects(), ...entry.effects]);
+			await addToQueue(db, entry).catch((cause: unknown) => {
+				console.warn(cause);
+				throw new Refusal("device_storage_failed");
+			});
+			this.entries.push(entry);
+		}
+		if (!online) return this.publish();
+
+		return new Promise((resolve, reject) => {
+			const cancel = clock.after(SLOW_AFTER_MS, () => {
+				link.markSlow();
+				entry.waiter?.resolve(undefined);
+			});
+			const release = (): void => {
+				cancel();
+				entry.waiter = undefined;
+			};
+			Object.assign(entry, { sent: false, refusal: null });
+			entry.waiter = {
+				resolve: (reply) => {
+					release();
+					this.publish();
+					resolve(reply);
+				},
+				reject: (refusal) => {
+					release();
+					this.entries = this.entries.filter((each) => each !== entry);
+					this.remove([entry])
+						.catch(console.warn)
+						.then(() => reject(refusal));
+				},
+			};
+			void this.drain();
+		});
+	}
+
+	/** False when the items after this one should wait. */
+	private async send(entry: Entry): Promise<boolean> {
+		const { db, link } = this.parts;
+		const tillWasWaiting = entry.waiter !== undefined;
+		try {
+			const reply = await sendJob(link.call, entry.job, tillWasWaiting);
+			entry.sent = true;
+			entry.waiter?.resolve(reply);
+			return true;
+		} catch (error) {
+			if (!(error instanceof Refusal)) {
+				link.markOffline();
+				return false;
+			}
+			if (!isFinal(error)) {
+				if (error.code !== "server_fault") return false;
+				entry.faults = (entry.faults ?? 0) + 1;
+				return entry.faults >= FAULTS_BEFORE_PASSING;
+			}
+			if (entry.waiter) entry.waiter.reject(error);
+			// The till gave up and the customer has left, so it is now judged as an offline sale.
+			else if (tillWasWaiting) return this.send(entry);
+			// The sender's role changed, which is not the item's fault.
+			else if (error.code !== "not_allowed") {
+				entry.refusal = error.toBody();
+				await saveRefusal(db, entry.id, entry.refusal).catch(console.warn);
+				this.publish();
+			}
+			return true;
+		}
+	}
+
+	/** A device that cannot write any more must still send what it holds. */
+	private async markAllTried(): Promise<void> {
+		const { till } = this;
+		const untried = this.entries.filter((entry) => !entry.tried && till && maySend(till.role, entry.job));
+		this.pin(untried, this.effects());
+		await saveAsTried(this.parts.db, untried).catch(console.warn);
+	}
+
+	private pin(entries: readonly Entry[], allEffects: readonly StockEffect[]): void {
+		const toPin = new Set(entries.flatMap((entry) => entry.effects));
+		quantitiesAfter(allEffects, this.parts.replica.serverItem, (effect, before) => {
+			if (toPin.has(effect)) effect.before = before;
+		});
+		for (const entry of entries) entry.tried = true;
+	}
+
+	private async remove(entries: readonly Entry[]): Promise<void> {
+		await removeFromQueue(
+			this.parts.db,
+			entries.map((entry) => entry.id),
+		);
+		const gone = new Set(entries);
+		this.entries = this.entries.filter((entry) => !gone.has(entry));
+		this.publish();
+	}
+
+	private effects(): StockEffect[] {
+		return this.entries.flatMap((entry) => (entry.refusal ? [] : entry.effects));
+	}
+
+	private publish(): undefined {
+		this.parts.replica.showPending(this.effects());
+		const items = this.entries
+			.filter((entry) => !entry.sent && !entry.waiter)
+			.map(({ id, createdAt, job, refusal }): QueueItem => ({ id, createdAt, job, refusal }));
+		if (items.length > 0 || this.state.getState().items.length > 0) this.state.setState({ items });
+	}
+}

@@ -1,0 +1,52 @@
+import { type Contact, contactRoutes, type NewContact } from "@pos/core/api/contacts";
+import { type Document, type DocumentRequest, documentRoutes } from "@pos/core/api/documents";
+import { may, type Role } from "@pos/core/permissions";
+import type { Call } from "./ports";
+
+/** Stored in the queue as JSON. Every later release must still read and send these shapes. */
+export type Job =
+	| {
+			kind: "document";
+			request: DocumentRequest;
+			/** Added to the request once the till has stopped waiting for the answer. */
+			whenOffline: Pick<DocumentRequest, "offline" | "soldAt" | "soldBy" | "env" | "catalogVersion">;
+			/** What the customer was given. */
+			slip: Document;
+	  }
+	| { kind: "contact"; contact: NewContact & { id: string } }
+	| { kind: "email"; documentId: string; to: string; requestId: string };
+
+const routes = { document: documentRoutes.issue, contact: contactRoutes.create, email: documentRoutes.email };
+
+export const maySend = (role: Role, job: Job): boolean => may(role, routes[job.kind].access);
+
+/** Every job carries its own id, so the server takes it once however often it is sent. */
+export function sendJob(call: Call, job: Job, tillIsWaiting: boolean): Promise<unknown> {
+	switch (job.kind) {
+		case "document":
+			return call(routes.document, { body: { ...job.request, ...(!tillIsWaiting && job.whenOffline) } });
+		case "contact":
+			return call(routes.contact, { body: job.contact });
+		case "email":
+			return call(routes.email, {
+				params: { id: job.documentId },
+				body: { to: job.to, requestId: job.requestId },
+			});
+	}
+}
+
+/** Taken from the document's id, so that no two devices give the same one. */
+export const provisionalNumber = (documentId: string): string => `P-${documentId.slice(0, 8).toUpperCase()}`;
+
+export const contactFrom = (contact: NewContact & { id: string }): Contact => ({
+	id: contact.id,
+	kind: contact.kind,
+	name: contact.name,
+	idType: contact.idType ?? null,
+	idNumber: contact.idNumber ?? null,
+	email: contact.email ?? null,
+	phone: contact.phone ?? null,
+	activityCode: contact.activityCode ?? null,
+	marketingOptIn: contact.marketingOptIn ?? false,
+	exemption: contact.exemption ?? null,
+});
