@@ -7,14 +7,14 @@ import { toIso } from "@pos/core/time";
 import type { LocalDatabase } from "../../db/database";
 import { claimCaches, readValue, saveValue } from "../../db/savedValues";
 import { CatalogReplica } from "./CatalogReplica";
-import { Customers } from "./Customers";
+import { CustomerCache } from "./CustomerCache";
 import { coalesce } from "./coalesce";
 import { contactFrom, type Job, provisionalNumber } from "./jobs";
 import { Link, type LiveEvent } from "./Link";
 import { Outbox } from "./Outbox";
 import { type StockEffect, stockEffectsOf } from "./pendingStock";
 import type { Clock, Till, Transport } from "./ports";
-import { Rates } from "./Rates";
+import { RateCache } from "./RateCache";
 
 export interface SyncEngineParts {
 	db: LocalDatabase;
@@ -41,8 +41,8 @@ export class SyncEngine {
 	readonly link: Link;
 	readonly replica: CatalogReplica;
 	readonly outbox: Outbox;
-	readonly customers: Customers;
-	readonly rates: Rates;
+	readonly customers: CustomerCache;
+	readonly rates: RateCache;
 	private readonly parts: SyncEngineParts;
 	private readonly topics = new Set<Topic>();
 	private till: Till | null = null;
@@ -55,8 +55,8 @@ export class SyncEngine {
 		this.link = new Link(db, transport, clock);
 		this.replica = new CatalogReplica(db);
 		this.outbox = new Outbox({ db, clock, link: this.link, replica: this.replica, catchUp: this.catchUp });
-		this.customers = new Customers(db, this.link.call, () => this.queuedCustomers());
-		this.rates = new Rates(db, this.link);
+		this.customers = new CustomerCache(db, this.link.call, () => this.queuedCustomers());
+		this.rates = new RateCache(db, this.link);
 	}
 
 	/** Reads what is stored for this shop, then connects. Rejects if the device's database cannot be read. */

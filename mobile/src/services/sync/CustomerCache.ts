@@ -28,7 +28,7 @@ export function searchCustomers(customers: readonly Contact[], q: string, limit:
 }
 
 /** The shop's customers, kept on the device so that an invoice can be made with no connection. */
-export class Customers {
+export class CustomerCache {
 	readonly state = createStore<{ all: Contact[] }>(() => ({ all: [] }));
 	private readonly db: LocalDatabase;
 	private readonly call: Call;

@@ -12,7 +12,7 @@ type CachedRate = typeof rateCache.$inferSelect;
 const ASK_EVERY_MS = HOUR_MS / 4;
 
 /** The dollar's rate: the day's if the device has it, or else the last one that it saw. */
-export class Rates {
+export class RateCache {
 	readonly state = createStore<{ cached: CachedRate | null }>(() => ({ cached: null }));
 	private readonly db: LocalDatabase;
 	private readonly link: Link;
