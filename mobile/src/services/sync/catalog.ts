@@ -1,5 +1,5 @@
 import type { CatalogItem, Pack, SearchMode, StockFilter } from "@pos/core/api/products";
-import { isBelowMinimum, stockLevel } from "@pos/core/catalog/stock-level";
+import { itemFilter } from "@pos/core/catalog/stock-level";
 import { useCallback, useMemo, useState } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -24,11 +24,6 @@ export interface CatalogResults {
 	/** No results yet because the catalogue is still being read or fetched. */
 	loading: boolean;
 }
-
-const stockFilters: Record<StockFilter, (item: CatalogItem) => boolean> = {
-	low: isBelowMinimum,
-	out: (item) => stockLevel(item) === "out",
-};
 
 /** Reads the catalogue once for each change to it, and renders again only if the answer's members differ. */
 function useCatalog<Result>(read: () => Result): Result {
@@ -58,10 +53,8 @@ export function useCatalogSearch(query: CatalogQuery): CatalogResults {
 
 	const found = useCatalog(
 		useCallback(() => {
-			const filter = (item: CatalogItem): boolean =>
-				(!category || item.category === category) && (!stock || stockFilters[stock](item));
-			const narrowed = category || stock ? filter : undefined;
-			return replica.shown.search({ q, mode, archived, filter: narrowed, limit: wanted + 1 }).items;
+			const filter = itemFilter({ category: category ?? undefined, stock: stock ?? undefined });
+			return replica.shown.search({ q, mode, archived, filter, limit: wanted + 1 }).items;
 		}, [q, mode, category, stock, archived, wanted]),
 	);
 	const more = found.length > wanted;
