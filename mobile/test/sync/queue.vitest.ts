@@ -3,6 +3,7 @@ import { Refusal } from "@pos/core/refusal";
 import { afterAll, afterEach, beforeAll, expect, test, vi } from "vitest";
 import { until } from "../../../backend/test/support/client";
 import { openShop } from "../../../backend/test/support/shop";
+import { StorageFailure } from "../../src/services/sync/ports";
 import { isSale, loseReply, openDevice, readAll } from "./device";
 
 let shop;
@@ -182,7 +183,7 @@ test("a device that cannot store refuses the sale, and still sends what it holds
 	await device.sell([[product, 1]]);
 	device.diskFull = true;
 
-	await expect(device.sell([[product, 2]])).rejects.toMatchObject({ code: "device_storage_failed" });
+	await expect(device.sell([[product, 2]])).rejects.toThrow(StorageFailure);
 	expect(device.stockOf(product)).toBe(9);
 
 	Object.assign(device, { connected: true, streamBlocked: true });

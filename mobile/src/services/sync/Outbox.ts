@@ -7,7 +7,7 @@ import { coalesce } from "./coalesce";
 import { maySend, sendJob } from "./jobs";
 import { type Link, SLOW_AFTER_MS } from "./Link";
 import { quantitiesAfter, type StockEffect } from "./pendingStock";
-import type { Clock, Till } from "./ports";
+import { type Clock, StorageFailure, type Till } from "./ports";
 
 export type QueueItem = Pick<QueueRow, "id" | "createdAt" | "job" | "refusal">;
 
@@ -116,8 +116,7 @@ export class Outbox {
 		if (!known) {
 			if (online) this.pin([entry], [...this.effects(), ...entry.effects]);
 			await addToQueue(db, entry).catch((cause: unknown) => {
-				console.warn(cause);
-				throw new Refusal("device_storage_failed");
+				throw new StorageFailure("The item could not be stored", { cause });
 			});
 			this.entries.push(entry);
 		}

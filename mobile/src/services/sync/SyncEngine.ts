@@ -13,7 +13,7 @@ import { contactFrom, type Job, provisionalNumber } from "./jobs";
 import { Link, type LiveEvent } from "./Link";
 import { Outbox } from "./Outbox";
 import { type StockEffect, stockEffectsOf } from "./pendingStock";
-import type { Clock, Till, Transport } from "./ports";
+import { type Clock, StorageFailure, type Till, type Transport } from "./ports";
 import { RateCache } from "./RateCache";
 
 export interface SyncEngineParts {
@@ -135,8 +135,8 @@ export class SyncEngine {
 	}
 
 	private async signedIn(): Promise<Till> {
-		await this.loading.catch(() => {
-			throw new Refusal("device_storage_failed");
+		await this.loading.catch((cause: unknown) => {
+			throw new StorageFailure("The stored data could not be read", { cause });
 		});
 		if (!this.till) throw new Refusal("signed_out");
 		return this.till;

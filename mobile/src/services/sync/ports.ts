@@ -11,6 +11,9 @@ export interface Transport {
 	openEvents: (signal: AbortSignal) => Promise<ReadableStream<Uint8Array>>;
 }
 
+/** The device's database could not be read or written. */
+export class StorageFailure extends Error {}
+
 export type Cancel = () => void;
 
 export interface Clock {
