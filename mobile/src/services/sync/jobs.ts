@@ -50,3 +50,5 @@ export const contactFrom = (contact: NewContact & { id: string }): Contact => ({
 	marketingOptIn: contact.marketingOptIn ?? false,
 	exemption: contact.exemption ?? null,
 });
+
+export const isSale = (job: Job): boolean => job.kind === "document" && job.request.type !== "quote";
