@@ -7,6 +7,13 @@ import { until } from "../../../backend/test/support/client";
 import { createLocalDatabase } from "../../src/db/database";
 import { SyncEngine } from "../../src/services/sync/SyncEngine";
 
+export function runSql(file, sql, params) {
+	const statement = file.prepare(sql);
+	if (statement.reader) return statement.raw().all(params);
+	statement.run(params);
+	return [];
+}
+
 /** Timers fire only when the test moves the time on. */
 function createManualClock(skewMs) {
 	let elapsed = 0;
@@ -31,7 +38,10 @@ function createManualClock(skewMs) {
  * The app's sync engine on its own SQLite file, talking HTTP to a real server.
  * `device.tamper(route, send, input)` stands between each call and the network; `device.connected` cuts it.
  */
-export async function openDevice(shop, { as = shop.owner, file = new Database(":memory:"), skewMs = 0, connected = true } = {}) {
+export async function openDevice(
+	shop,
+	{ as = shop.owner, file = new Database(":memory:"), skewMs = 0, connected = true } = {},
+) {
 	const streams = new Set<AbortController>();
 
 	async function send(route, { params, query = {}, body }, token) {
@@ -102,10 +112,7 @@ export async function openDevice(shop, { as = shop.owner, file = new Database(":
 				db: createLocalDatabase(async () => async (sql, params) => {
 					if (device.engine !== engine) return new Promise(() => {});
 					if (device.diskFull && /^(insert|update|delete)/.test(sql)) throw new Error("The disk is full");
-					const statement = file.prepare(sql);
-					if (statement.reader) return statement.raw().all(params);
-					statement.run(params);
-					return [];
+					return runSql(file, sql, params);
 				}),
 			});
 			device.engine = engine;
@@ -142,8 +149,16 @@ export async function openDevice(shop, { as = shop.owner, file = new Database(":
 				lines: lines.map(([product, qty]) => ({ productId: product.id, qty })),
 				...fields,
 			};
-			const basket = lines.map(([product, qty]) => ({ item: device.engine.replica.shown.get(product.id), qty }));
-			const preview = { id: request.id, type: request.type, currency: "CRC", ...priceBasket({ lines: basket }) };
+			const basket = lines.map(([product, qty]) => ({
+				item: device.engine.replica.shown.get(product.id),
+				qty,
+			}));
+			const preview = {
+				id: request.id,
+				type: request.type,
+				currency: "CRC",
+				...priceBasket({ lines: basket }),
+			};
 			return device.engine.submitDocument(request, preview);
 		},
 

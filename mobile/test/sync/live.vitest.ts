@@ -6,7 +6,7 @@ import { openShop } from "../../../backend/test/support/shop";
 import { CatalogLog } from "../../src/db/CatalogLog";
 import { createLocalDatabase } from "../../src/db/database";
 import { searchCustomers } from "../../src/services/sync/CustomerCache";
-import { openDevice } from "./device";
+import { openDevice, runSql } from "./device";
 
 let shop;
 const devices = [];
@@ -27,7 +27,11 @@ afterEach(() => {
 afterAll(() => shop.close());
 
 test("with no connection the device opens with its catalogue, customers, words and rate, and never cost", async () => {
-	const product = await shop.addProduct({ name: "Cinta métrica 5 m", cost: 777.77, barcode: "7441000000017" });
+	const product = await shop.addProduct({
+		name: "Cinta métrica 5 m",
+		cost: 777.77,
+		barcode: "7441000000017",
+	});
 	await shop.addContact({ name: "Ñandú Maderas S.A.", idNumber: "3101777777" });
 	await shop.owner.put("/catalog/synonyms", { groups: [["cinta", "chunche"]] });
 	const device = await newDevice();
@@ -90,7 +94,9 @@ test("a slow call marks the stock stale until it answers, and a failed one keeps
 	const device = await newDevice();
 	let answer;
 	device.tamper = (route, deliver) =>
-		route.path === "/catalog/changes" ? new Promise((resolve) => (answer = () => resolve(deliver()))) : deliver();
+		route.path === "/catalog/changes"
+			? new Promise((resolve) => (answer = () => resolve(deliver())))
+			: deliver();
 	const caughtUp = device.engine.catchUp();
 	await until(() => answer);
 	device.clock.advance(2000);
@@ -161,8 +167,7 @@ test("compacting shrinks the log, and cut off at any write it still replays to t
 		let writesLeft = Number.POSITIVE_INFINITY;
 		const db = createLocalDatabase(async () => async (sql, params) => {
 			if (/^(insert|delete)/.test(sql) && writesLeft-- <= 0) throw new Error("Cut off");
-			const statement = file.prepare(sql);
-			return statement.reader ? statement.raw().all(params) : (statement.run(params), []);
+			return runSql(file, sql, params);
 		});
 		vi.spyOn(console, "warn").mockImplementation(() => {});
 		const log = new CatalogLog(db);

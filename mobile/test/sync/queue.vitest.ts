@@ -49,7 +49,10 @@ test("case 12: the reply is lost, then the timer and a manual resend fire togeth
 	device.tamper = (route, deliver) => (isSale(route) ? loseReply(deliver) : deliver());
 
 	const sale = await device.sell([[product, 3]]);
-	expect(sale).toMatchObject({ kind: "queued", document: { status: "contingency", offline: true, key: null } });
+	expect(sale).toMatchObject({
+		kind: "queued",
+		document: { status: "contingency", offline: true, key: null },
+	});
 	// The device now hears the server's 7 while it still holds the sale, and again after a restart.
 	await device.engine.catchUp();
 	expect([device.engine.replica.serverItem(product.id).stock, device.stockOf(product)]).toEqual([7, 7]);
@@ -70,7 +73,11 @@ test("case 13: the second of three queued sales is refused for good and stays in
 	const [product, doomed] = [await shop.addProduct(), await shop.addProduct()];
 	const device = await newDevice();
 	await device.disconnect();
-	const sales = [await device.sell([[product, 1]]), await device.sell([[doomed, 1]]), await device.sell([[product, 2]])];
+	const sales = [
+		await device.sell([[product, 1]]),
+		await device.sell([[doomed, 1]]),
+		await device.sell([[product, 2]]),
+	];
 	expect([device.stockOf(product), device.queued().length]).toEqual([7, 3]);
 	await shop.owner.delete(`/products/${doomed.id}`);
 
@@ -80,7 +87,9 @@ test("case 13: the second of three queued sales is refused for good and stays in
 	const [first, third] = [await stored(sales[0]), await stored(sales[2])];
 	expect(BigInt(third.consecutive) - BigInt(first.consecutive)).toBe(1n);
 	expect(await serverStock(product)).toBe(7);
-	expect(device.queued()).toMatchObject([{ id: sales[1].document.id, refusal: { code: "sale_kept_for_owner" } }]);
+	expect(device.queued()).toMatchObject([
+		{ id: sales[1].document.id, refusal: { code: "sale_kept_for_owner" } },
+	]);
 	await device.engine.outbox.discard(sales[1].document.id);
 	expect(device.storedIds()).toEqual([]);
 });
@@ -97,7 +106,11 @@ test("case 14: sell 1, refund 1, and a device hears every update twice", async (
 	const { document } = await seller.sell([[product, 1]]);
 	await until(() => echoing.stockOf(product) === 9);
 	await shop.reaches(document);
-	await shop.sell([{ productId: product.id, qty: 1 }], { type: "creditNote", refDocId: document.id, reason: "Devolución" });
+	await shop.sell([{ productId: product.id, qty: 1 }], {
+		type: "creditNote",
+		refDocId: document.id,
+		reason: "Devolución",
+	});
 
 	await until(() => seller.stockOf(product) === 10 && echoing.stockOf(product) === 10);
 	expect(echoing.engine.replica.shown.get(product.id)).toEqual(seller.engine.replica.shown.get(product.id));
@@ -111,7 +124,10 @@ test("after 2 s with no answer the sale goes on offline, and a late refusal does
 		if (isSale(route) && !body.offline) await new Promise((resolve) => (letThrough = resolve));
 		return deliver();
 	};
-	const selling = device.sell([[product, 1]], { shownTotal: 1130, lines: [{ productId: product.id, qty: 1, unitPrice: 1000 }] });
+	const selling = device.sell([[product, 1]], {
+		shownTotal: 1130,
+		lines: [{ productId: product.id, qty: 1, unitPrice: 1000 }],
+	});
 	await until(() => letThrough);
 	device.clock.advance(2000);
 	const sale = await selling;
@@ -131,10 +147,21 @@ test("a customer, an invoice, its email and a quote outlive the token and go out
 	const cashier = await shop.hire("cashier");
 	const device = await newDevice({ as: cashier, skewMs: 3 * 24 * 3600_000 });
 	await device.disconnect();
-	const { contact } = await device.engine.submitContact({ kind: "customer", name: "Ana Mora", idType: "physical", idNumber: "204560789" });
+	const { contact } = await device.engine.submitContact({
+		kind: "customer",
+		name: "Ana Mora",
+		idType: "physical",
+		idNumber: "204560789",
+	});
 	const invoice = await device.sell([[product, 2]], { type: "invoice", customerId: contact.id });
-	expect(await device.engine.submitDocumentEmail(invoice.document.id, "ana@example.com")).toEqual({ kind: "queued" });
-	const quote = await device.sell([[product, 5]], { type: "quote", paymentMethod: undefined, validUntil: "2099-01-01" });
+	expect(await device.engine.submitDocumentEmail(invoice.document.id, "ana@example.com")).toEqual({
+		kind: "queued",
+	});
+	const quote = await device.sell([[product, 5]], {
+		type: "quote",
+		paymentMethod: undefined,
+		validUntil: "2099-01-01",
+	});
 	expect([quote.document.status, device.stockOf(product)]).toEqual(["draft", 8]);
 
 	await cashier.post("/auth/sign-out");

@@ -10,5 +10,7 @@ export const currentScanListener = (): OnScan | undefined => useScanListeners.ge
 export function addScanListener(listener: OnScan): () => void {
 	useScanListeners.setState(({ listeners }) => ({ listeners: [...listeners, listener] }));
 	return () =>
-		useScanListeners.setState(({ listeners }) => ({ listeners: listeners.filter((each) => each !== listener) }));
+		useScanListeners.setState(({ listeners }) => ({
+			listeners: listeners.filter((each) => each !== listener),
+		}));
 }

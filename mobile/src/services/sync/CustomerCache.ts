@@ -52,20 +52,20 @@ export class CustomerCache {
 	}
 
 	readonly refresh = coalesce(async (): Promise<void> => {
-			const before = new Set(this.state.getState().all);
-			const queuedBefore = this.queued();
-			const listed: Contact[] = [];
-			let cursor: string | undefined;
-			do {
-				const page = await this.call(contactRoutes.list, {
-					query: { kind: "customer", limit: MAX_PAGE_SIZE, cursor },
-				});
-				listed.push(...page.items);
-				cursor = page.nextCursor ?? undefined;
-			} while (cursor);
-			const addedMeanwhile = this.state.getState().all.filter((contact) => !before.has(contact));
-			const byId = new Map([...addedMeanwhile, ...queuedBefore, ...listed].map((each) => [each.id, each]));
-			this.keep([...byId.values()]);
+		const before = new Set(this.state.getState().all);
+		const queuedBefore = this.queued();
+		const listed: Contact[] = [];
+		let cursor: string | undefined;
+		do {
+			const page = await this.call(contactRoutes.list, {
+				query: { kind: "customer", limit: MAX_PAGE_SIZE, cursor },
+			});
+			listed.push(...page.items);
+			cursor = page.nextCursor ?? undefined;
+		} while (cursor);
+		const addedMeanwhile = this.state.getState().all.filter((contact) => !before.has(contact));
+		const byId = new Map([...addedMeanwhile, ...queuedBefore, ...listed].map((each) => [each.id, each]));
+		this.keep([...byId.values()]);
 	});
 
 	private keep(all: Contact[]): void {

@@ -14,7 +14,9 @@ export interface LinkState {
 	asOf: number | null;
 }
 
-export type LiveEvent = { [Name in keyof LiveEvents]: { name: Name; data: LiveEvents[Name] } }[keyof LiveEvents];
+export type LiveEvent = {
+	[Name in keyof LiveEvents]: { name: Name; data: LiveEvents[Name] };
+}[keyof LiveEvents];
 
 export interface LinkListener {
 	/** A connection is being tried. */

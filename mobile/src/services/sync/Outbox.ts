@@ -1,7 +1,14 @@
 import { Refusal } from "@pos/core/refusal";
 import { createStore } from "zustand/vanilla";
 import type { LocalDatabase } from "../../db/database";
-import { addToQueue, type QueueRow, readQueue, removeFromQueue, saveAsTried, saveRefusal } from "../../db/queueRows";
+import {
+	addToQueue,
+	type QueueRow,
+	readQueue,
+	removeFromQueue,
+	saveAsTried,
+	saveRefusal,
+} from "../../db/queueRows";
 import type { CatalogReplica } from "./CatalogReplica";
 import { coalesce } from "./coalesce";
 import { maySend, sendJob } from "./jobs";

@@ -26,8 +26,7 @@ export interface SyncEngineParts {
 }
 
 export type DocumentOutcome =
-	| { kind: "issued"; document: IssuedDocument }
-	| { kind: "queued"; document: Document };
+	{ kind: "issued"; document: IssuedDocument } | { kind: "queued"; document: Document };
 
 export interface ContactOutcome {
 	kind: "saved" | "queued";
@@ -112,7 +111,9 @@ export class SyncEngine {
 		const whenOffline = { offline: true, soldAt, soldBy: userId, env, catalogVersion };
 		const effects = stockEffectsOf(preview, this.replica.serverItem);
 		const issued = await this.submit(request.id, { kind: "document", request, whenOffline, slip }, effects);
-		return issued ? { kind: "issued", document: issued as IssuedDocument } : { kind: "queued", document: slip };
+		return issued
+			? { kind: "issued", document: issued as IssuedDocument }
+			: { kind: "queued", document: slip };
 	}
 
 	async submitContact(input: NewContact): Promise<ContactOutcome> {
@@ -209,7 +210,9 @@ export class SyncEngine {
 		return this.outbox.state
 			.getState()
 			.items.flatMap(({ job, refusal }) =>
-				job.kind === "contact" && job.contact.kind === "customer" && !refusal ? [contactFrom(job.contact)] : [],
+				job.kind === "contact" && job.contact.kind === "customer" && !refusal
+					? [contactFrom(job.contact)]
+					: [],
 			);
 	}
 }

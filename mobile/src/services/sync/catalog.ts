@@ -40,7 +40,10 @@ function useCatalog<Result>(read: () => Result): Result {
 /** True until the stored catalogue is read and, on a new device, until the first sync ends or fails. */
 export function useCatalogLoading(): boolean {
 	const loaded = useStore(replica.state, (state) => state.loaded);
-	const awaitingFirstSync = useStore(link.state, (state) => state.asOf === null && state.status !== "offline");
+	const awaitingFirstSync = useStore(
+		link.state,
+		(state) => state.asOf === null && state.status !== "offline",
+	);
 	return !loaded || awaitingFirstSync;
 }
 

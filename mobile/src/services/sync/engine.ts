@@ -15,7 +15,8 @@ async function openEvents(signal: AbortSignal): Promise<ReadableStream<Uint8Arra
 		headers: { Authorization: `Bearer ${useSession.getState().token}`, Accept: "text/event-stream" },
 		signal,
 	});
-	if (!response.ok || !response.body) throw new Error(`The stream was refused with status ${response.status}`);
+	if (!response.ok || !response.body)
+		throw new Error(`The stream was refused with status ${response.status}`);
 	return response.body;
 }
 
