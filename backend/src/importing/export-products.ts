@@ -2,11 +2,12 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import type { ExportFormat } from "@pos/core/api/importing";
 import { writeBarcodes, writePacks } from "@pos/core/importing/cells";
 import { exportHeading, type ImportField, importFields } from "@pos/core/importing/columns";
+import { sheetMediaTypes } from "@pos/core/importing/sheet";
 import { type StoredProduct, toProduct } from "../catalog/product-rows";
 import type { Db } from "../db/database";
 import type { FileReply } from "../http/feature";
-import { CSV_TYPE, type WrittenRow, writeCsv } from "../spreadsheets/write-csv";
-import { writeXlsx, XLSX_TYPE } from "../spreadsheets/write-xlsx";
+import { type WrittenRow, writeCsv } from "../spreadsheets/write-csv";
+import { writeXlsx } from "../spreadsheets/write-xlsx";
 
 const PAGE_SIZE = 250;
 
@@ -30,8 +31,10 @@ async function* productPages(db: Db): AsyncGenerator<WrittenRow[]> {
 }
 
 export function exportProducts(db: Db, format: ExportFormat): FileReply {
-	const filename = `productos.${format}`;
-	return format === "csv"
-		? { filename, contentType: CSV_TYPE, content: writeCsv(productPages(db)) }
-		: { filename, contentType: XLSX_TYPE, content: writeXlsx("Productos", productPages(db)) };
+	const pages = productPages(db);
+	return {
+		filename: `productos.${format}`,
+		contentType: sheetMediaTypes[format],
+		content: format === "csv" ? writeCsv(pages) : writeXlsx("Productos", pages),
+	};
 }

@@ -8,8 +8,6 @@ export type WrittenRow = readonly (string | number | null)[];
 /** Rows a few hundred at a time, the heading row first. */
 export type RowPages = AsyncIterable<WrittenRow[]> | Iterable<WrittenRow[]>;
 
-export const CSV_TYPE = "text/csv; charset=utf-8";
-
 async function* csvChunks(pages: RowPages): AsyncGenerator<string> {
 	// Without the byte-order mark, Excel reads UTF-8 as Windows-1252.
 	yield "\ufeff";

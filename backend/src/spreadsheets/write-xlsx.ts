@@ -4,8 +4,6 @@ import { escapeHtml } from "@pos/core/text";
 import { strToU8, Zip, ZipDeflate } from "fflate";
 import type { RowPages, WrittenRow } from "./write-csv";
 
-export const XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
-
 const SCHEMAS = "http://schemas.openxmlformats.org";
 const MAIN = `${SCHEMAS}/spreadsheetml/2006/main`;
 const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;

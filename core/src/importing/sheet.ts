@@ -22,3 +22,8 @@ export function cellText(cell: Cell | undefined): string {
 /** `A`, `B`, … `AA`, from a position that starts at 0. */
 export const columnLetter = (index: number): string =>
 	(index < 26 ? "" : columnLetter(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+
+export const sheetMediaTypes = {
+	csv: "text/csv",
+	xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+};

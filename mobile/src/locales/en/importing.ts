@@ -109,8 +109,7 @@ export const importing: typeof spanish = {
 	},
 	assign: {
 		title: "Assign CABYS",
-		lacking_one: "{{amount}} product without a code",
-		lacking_other: "{{amount}} products without a code",
+		hint: "One code for many products at once",
 		search: "Search products, like “tornillo”",
 		categories: "Categories",
 		selectAll: "Select all ({{amount}})",

@@ -107,8 +107,7 @@ export const importing = {
 	},
 	assign: {
 		title: "Asignar CABYS",
-		lacking_one: "{{amount}} producto sin código",
-		lacking_other: "{{amount}} productos sin código",
+		hint: "Un mismo código para muchos productos a la vez",
 		search: "Buscar productos, como «tornillo»",
 		categories: "Categorías",
 		selectAll: "Seleccionar todos ({{amount}})",
