@@ -13,7 +13,7 @@ import { Icon, Text, useWide } from "@/components/ui";
 import { useInquiryBadge } from "@/screens/inquiries/useInquiryBadge";
 import { useCompany } from "@/store/session";
 import { TabItem } from "./TabItem";
-import { type TabRoot, tabName, tabRoots } from "./tabs";
+import { SETUP_SCREEN, type TabRoot, tabName, tabRoots } from "./tabs";
 import { useBarModules } from "./useBarModules";
 
 /** The rail of a wide screen, or the bottom tabs of a narrow one. */
@@ -24,7 +24,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 	const signOut = useSignOut();
 	const waitingInquiries = useInquiryBadge();
 	const items = [...useBarModules(), { screen: "More" as const, icon: Ellipsis, label: t("screens.More") }];
-	if (findFocusedRoute(state)?.name === "TaxSetup") return null;
+	if (findFocusedRoute(state)?.name === SETUP_SCREEN) return null;
 
 	const open = tabRoots[state.index];
 	const marked = items.some((item) => item.screen === open) ? open : "More";

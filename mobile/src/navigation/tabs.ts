@@ -10,3 +10,6 @@ export type TabRoot = (typeof tabRoots)[number];
 export const isTabRoot = (name: unknown): name is TabRoot => tabRoots.includes(name as TabRoot);
 
 export const tabName = (root: TabRoot): string => `${root}Tab`;
+
+/** The second step of first setup, which is shown with no rail or tabs. */
+export const SETUP_SCREEN = "TaxSetup" satisfies ScreenName;

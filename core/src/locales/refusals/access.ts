@@ -3,6 +3,8 @@ import type { RefusalTable } from "./table";
 // biome-ignore format: a table reads best in rows
 export const accessRefusals = {
 	wrong_passcode: { status: 401, es: "El código no es correcto o ya venció. Revíselo o pida uno nuevo.", en: "The code is wrong or has expired. Check it or ask for a new one." },
+	incomplete_passcode: { status: 400, es: "El código tiene 6 dígitos.", en: "The code has 6 digits." },
+	invalid_server_address: { status: 400, es: "Escriba una dirección como https://caja.example.com.", en: "Enter an address like https://till.example.com." },
 	already_invited: { status: 409, es: "{{email}} ya es parte del personal.", en: "{{email}} is already on the staff." },
 	last_owner: { status: 409, es: "La empresa necesita al menos una persona dueña activa.", en: "The company needs at least one active owner." },
 	invalid_supervisor_pin: { status: 400, es: "El PIN tiene de 4 a 8 dígitos.", en: "A PIN has 4 to 8 digits." },

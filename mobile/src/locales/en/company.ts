@@ -1,3 +1,35 @@
 import type { company as spanish } from "../es/company";
 
-export const company: typeof spanish = {};
+export const company: typeof spanish = {
+	setupTitle: "Your company's details",
+	setupStep: "Step 1 of 2. E-invoicing comes next.",
+	saveAndContinue: "Save and continue",
+	identity: "For Hacienda",
+	identityHint: "Enter them as they are registered. They appear on every document.",
+	legalName: "Legal name",
+	idType: "ID type",
+	idNumber: "ID number",
+	activityCode: "Activity code",
+	activityCodeHint: "The one you are registered with, like 4752.1.",
+	contact: "For your customers",
+	tradeName: "Trade name (optional)",
+	phone: "Phone",
+	email: "Company email",
+	postalCode: "Postal code",
+	postalCodeHint: "Province, canton and district in 5 digits, like 20301.",
+	addressDetails: "Directions",
+	logo: "Logo",
+	logoHint: "Optional. A PNG or JPEG for quotes and receipts.",
+	chooseLogo: "Choose a logo",
+	changeLogo: "Change the logo",
+	removeLogo: "Remove",
+	logoNotSaved: "The details were saved, but the logo was not. {{cause}}",
+	selling: "When selling",
+	currency: "Currency of your prices",
+	cashRounding: "Cash rounding",
+	roundTo: "To {{step}}",
+	noRounding: "No rounding",
+	storefront: "Publish my inventory",
+	storefrontHint:
+		"Customers see prices and availability on a public page, and can ask or reserve. They never see your costs.",
+};

@@ -1,8 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/ui";
+import { CompanyEditor } from "@/components/company/CompanyEditor";
+import { toast } from "@/components/ui";
+import { useCompany } from "@/store/session";
 
 export function CompanySettingsScreen(): ReactNode {
 	const { t } = useTranslation();
-	return <Screen title={t("screens.CompanySettings")} />;
+	return (
+		<CompanyEditor
+			company={useCompany()}
+			onSaved={() => toast(t("saved"))}
+			saveLabel={t("save")}
+			title={t("screens.CompanySettings")}
+		/>
+	);
 }

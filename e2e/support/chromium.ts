@@ -1,0 +1,23 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+/** A name that leads to loopback, but that the browser treats as another machine. */
+export const OTHER_MACHINE = "tienda.test";
+
+export function findChromium() {
+	const names = ["chromium", "chromium-browser", "google-chrome"];
+	const folders = (process.env.PATH ?? "").split(delimiter);
+	return (
+		process.env.CHROMIUM_PATH ??
+		names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync)
+	);
+}
+
+/** No address but loopback resolves, so a stray request fails before it leaves the machine. */
+export const launchOptions = (...args: string[]) => ({
+	executablePath: findChromium(),
+	args: [
+		`--host-resolver-rules=MAP ${OTHER_MACHINE} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1`,
+		...args,
+	],
+});
