@@ -10,6 +10,8 @@ export interface Movement {
 	kind: MovementKind;
 	/** Signed, in the product's own unit. */
 	qty: number;
+	/** When it has a moment of its own, as each line of a count has. */
+	occurredAt?: number;
 }
 
 export interface Cause {
@@ -82,8 +84,8 @@ export async function moveStock(
 	const balances = new Map<string, number>();
 	for (const [id, row] of after)
 		if (!row.isService) balances.set(id, row.stock - totalsOf(changes, id).stock);
-	const { userId, causeId = null, reason = null, occurredAt = tx.now } = cause;
-	const rows = movements.flatMap(({ productId, kind, qty }) => {
+	const { userId, causeId = null, reason = null } = cause;
+	const rows = movements.flatMap(({ productId, kind, qty, occurredAt = cause.occurredAt ?? tx.now }) => {
 		const before = balances.get(productId);
 		if (before === undefined) return [];
 		const balance = before + storeQuantity(qty);
