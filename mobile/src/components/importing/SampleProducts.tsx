@@ -28,7 +28,7 @@ const stockOf = (product: ImportSample): string =>
 export function SampleProducts({ sample }: { sample: ImportSample[] }): ReactNode {
 	const { t } = useTranslation("importing");
 	const wide = useWide();
-	const currency = useCompany()?.currency ?? "CRC";
+	const currency = useCompany().currency;
 	if (sample.length === 0) return null;
 
 	const priceOf = ({ price, taxRatePct }: ImportSample): string =>
