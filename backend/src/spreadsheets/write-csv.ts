@@ -1,5 +1,6 @@
 import { Readable } from "node:stream";
 import { writeNumber } from "@pos/core/importing/numbers";
+import { sheetMediaTypes } from "@pos/core/importing/sheet";
 import { stringify } from "csv-stringify/sync";
 import { guardFormula } from "./formula-guard";
 
@@ -7,6 +8,8 @@ export type WrittenRow = readonly (string | number | null)[];
 
 /** Rows a few hundred at a time, the heading row first. */
 export type RowPages = AsyncIterable<WrittenRow[]> | Iterable<WrittenRow[]>;
+
+export const CSV_TYPE = `${sheetMediaTypes.csv}; charset=utf-8`;
 
 async function* csvChunks(pages: RowPages): AsyncGenerator<string> {
 	// Without the byte-order mark, Excel reads UTF-8 as Windows-1252.
