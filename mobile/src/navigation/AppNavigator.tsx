@@ -39,6 +39,22 @@ const tabRouter: ComponentProps<typeof Tabs.Navigator>["UNSTABLE_router"] = (rou
 	getStateForAction: (state, action, options) => router.getStateForAction(state, toTab(action), options),
 });
 
+/** Asking for the root from inside its own tab goes back to it, and never stacks a second one. */
+function toRoot<Action extends NavigationAction>(action: Action, root: string | undefined): Action {
+	const { name, params, merge } = (action.payload ?? {}) as {
+		name?: string;
+		params?: object;
+		merge?: boolean;
+	};
+	if (name === undefined || name !== root) return action;
+	return CommonActions.navigate(name, params, { pop: true, merge }) as Action;
+}
+
+const stackRouter: ComponentProps<typeof Stack.Navigator>["UNSTABLE_router"] = (router) => ({
+	getStateForAction: (state, action, options) =>
+		router.getStateForAction(state, toRoot(action, state.routeNames[0]), options),
+});
+
 function TabStack({ root }: { root: TabRoot }): ReactNode {
 	return (
 		<Stack.Navigator
@@ -46,6 +62,7 @@ function TabStack({ root }: { root: TabRoot }): ReactNode {
 				<ScreenFrame name={route.name as ScreenName}>{children}</ScreenFrame>
 			)}
 			screenOptions={{ headerShown: false }}
+			UNSTABLE_router={stackRouter}
 		>
 			{[root, ...sharedScreens].map((name) => (
 				<Stack.Screen component={screens[name].component as ComponentType} key={name} name={name} />

@@ -9,9 +9,20 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
 
 /** The base of everything that is tapped: a role, a thumb's height, and a sign that it was pressed. */
 export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactNode {
+	// A browser presses only buttons with the space bar, and people expect it of a checkbox or a radio too.
+	const spaceBar = rest.role !== undefined &&
+		rest.role !== "button" &&
+		!rest.disabled && {
+			onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }): void {
+				if (event.nativeEvent.key !== " ") return;
+				event.preventDefault();
+				onPress?.();
+			},
+		};
 	return (
 		<Pressable
 			role="button"
+			{...spaceBar}
 			{...rest}
 			onPress={() => onPress?.()}
 			style={({ pressed }) => [

@@ -76,13 +76,11 @@ export function useSubmit<Input extends FieldValues, Output>(
 	return async () => {
 		if (running.current) return;
 		running.current = true;
-		let saved = false;
 		try {
 			await form.handleSubmit(
 				async (values) => {
 					try {
 						await save(values);
-						saved = true;
 					} catch (error) {
 						showRefusal(form, error);
 					}
@@ -95,7 +93,8 @@ export function useSubmit<Input extends FieldValues, Output>(
 					);
 				},
 			)();
-			if (saved) form.reset(form.getValues());
+			// False too when `save` set an error by itself.
+			if (form.control._formState.isSubmitSuccessful) form.reset(form.getValues());
 		} finally {
 			running.current = false;
 		}
