@@ -5,7 +5,7 @@ import { encodeSlip } from "../src/receipt/escpos";
 import { layOutReceipt } from "../src/receipt/layout";
 import { receiptMessage } from "../src/receipt/message";
 import { receiptPage } from "../src/receipt/page";
-import { parsePrinterAddress, pickTemplate, sheetTemplate, templatesFor } from "../src/receipt/printers";
+import { designForPaper, designForPrinter, parsePrinterAddress } from "../src/receipt/printers";
 import { basketLine, documentOf } from "./receipt-documents";
 
 const options = { publicUrl: "https://tienda.example/" };
@@ -169,7 +169,12 @@ describe("the layout", () => {
 		[{ type: "creditNote", env: "sandbox" }, true, "Nota de crédito electrónica", ["PRÁCTICA", "COPIA"]],
 		[{ type: "debitNote", status: "contingency" }, false, "Nota de débito electrónica", ["CONTINGENCIA"]],
 		[{ type: "invoice", status: "rejected" }, false, "Factura electrónica", ["RECHAZADO"]],
-		[{ key: null, status: "contingency" }, false, "Comprobante provisional", ["CONTINGENCIA"]],
+		[
+			{ key: null, consecutive: "P-0B0E7C1E", status: "contingency" },
+			false,
+			"Comprobante provisional",
+			["CONTINGENCIA"],
+		],
 		[{ type: "quote", key: null, status: "draft" }, false, "Proforma", []],
 	])("titles and marks %j", (changes, copy, title, notices) => {
 		const receipt = layOutReceipt(documentOf([screw], changes), { ...options, copy });
@@ -210,11 +215,15 @@ describe("printers", () => {
 	});
 
 	it("finds a template that fits when the chosen one is gone or on the wrong paper", () => {
-		const roll = { id: "roll", paper: "80mm", isDefault: false };
-		const sheet = { id: "sheet", paper: "A4", isDefault: true };
-		expect(pickTemplate(templatesFor("ethernet", [sheet, roll]), "sheet")).toBe(roll);
-		expect(pickTemplate(templatesFor("system", [roll, sheet]), "gone")).toBe(sheet);
-		expect(sheetTemplate([{ ...roll, isDefault: true }, sheet])).toBe(sheet);
-		expect(sheetTemplate([roll])).toBe(roll);
+		const roll = { id: "roll", paper: "80mm", footer: "rollo", isDefault: false };
+		const sheet = { id: "sheet", paper: "A4", footer: "hoja", isDefault: true };
+		const printer = { kind: "ethernet", templateId: "sheet", paper: "80mm" };
+		expect(designForPrinter(printer, [sheet, roll])).toEqual(roll);
+		expect(designForPrinter({ ...printer, kind: "system" }, [roll, sheet])).toEqual(sheet);
+		expect(designForPrinter({ ...printer, templateId: "gone", paper: "58mm" }, [roll, sheet])).toMatchObject({
+			paper: "58mm",
+			footer: "hoja",
+		});
+		expect(designForPaper("A4", [])).toMatchObject({ paper: "A4", footer: "" });
 	});
 });

@@ -1,7 +1,7 @@
 import type { Document } from "@pos/core/api/documents";
 import type { Language } from "@pos/core/locales/language";
 import { layOutReceipt } from "@pos/core/receipt/layout";
-import { sheetTemplate } from "@pos/core/receipt/printers";
+import { designForPaper } from "@pos/core/receipt/printers";
 import { currentCompany, publicUrlOf } from "../company/company";
 import type { Context } from "../context";
 import { printLogo } from "./print-logo";
@@ -16,8 +16,8 @@ export async function documentSheet(
 	document: Document,
 	language: Language,
 ): Promise<PdfOrder> {
-	const template = sheetTemplate(await listTemplates(context.database.read));
-	const logo = template?.showLogo ? await printLogo(context) : null;
+	const template = designForPaper("A4", await listTemplates(context.database.read));
+	const logo = template.showLogo ? await printLogo(context) : null;
 	const publicUrl = publicUrlOf(context, await currentCompany(context));
 	return {
 		receipt: layOutReceipt(document, { template, publicUrl, language }),

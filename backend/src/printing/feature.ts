@@ -1,10 +1,10 @@
 import { templateRoutes } from "@pos/core/api/printing";
 import type { Feature } from "../http/feature";
 import { printLogo } from "./print-logo";
+import { serveReceiptLinks } from "./receipt-link";
 import { listTemplates, removeTemplate, saveTemplate } from "./templates";
 
-export const printing: Feature = (host) => {
-	const { context, handle } = host;
+export const printing: Feature = ({ context, handle }) => {
 	const { database } = context;
 
 	handle(templateRoutes.list, async () => ({ items: await listTemplates(database.read), nextCursor: null }));
@@ -16,4 +16,5 @@ export const printing: Feature = (host) => {
 		return { ok: true } as const;
 	});
 	handle(templateRoutes.logo, async () => ({ logo: await printLogo(context) }));
+	serveReceiptLinks(context, handle);
 };

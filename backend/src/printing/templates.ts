@@ -12,7 +12,8 @@ export async function listTemplates(db: Db): Promise<PrintTemplate[]> {
 	return rows.map((row) => ({ ...row, showLogo: row.showLogo === 1, isDefault: row.isDefault === 1 }));
 }
 
-export async function saveTemplate({ db }: Tx, template: PrintTemplate): Promise<PrintTemplate> {
+export async function saveTemplate(tx: Tx, template: PrintTemplate): Promise<PrintTemplate> {
+	const { db } = tx;
 	const templates = await listTemplates(db);
 	const before = templates.find(({ id }) => id === template.id);
 	if (!before && templates.length >= MAX_TEMPLATES)
@@ -30,11 +31,14 @@ export async function saveTemplate({ db }: Tx, template: PrintTemplate): Promise
 		.values(row)
 		.onConflict((conflict) => conflict.column("id").doUpdateSet(row))
 		.execute();
+	tx.announce("templates");
 	return template;
 }
 
-export async function removeTemplate({ db }: Tx, id: string): Promise<void> {
+export async function removeTemplate(tx: Tx, id: string): Promise<void> {
+	const { db } = tx;
 	const template = (await listTemplates(db)).find((candidate) => candidate.id === id);
 	if (template?.isDefault) throw new Refusal("default_template_needed");
 	await db.deleteFrom("printTemplates").where("id", "=", id).execute();
+	tx.announce("templates");
 }

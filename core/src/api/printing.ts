@@ -57,7 +57,7 @@ export const templateRoutes = {
 		method: "GET",
 		path: "/print-templates",
 		summary: "Every print template",
-		access: "sell",
+		access: "attend",
 		reply: pageOf(templateSchema),
 	}),
 	save: route({
@@ -81,7 +81,7 @@ export const templateRoutes = {
 		method: "GET",
 		path: "/print-logo",
 		summary: "The logo made ready for printers. Null when there is none or it cannot be read",
-		access: "sell",
+		access: "attend",
 		reply: z.object({ logo: printLogoSchema.nullable() }),
 	}),
 };

@@ -19,9 +19,11 @@ export interface ReceiptOptions {
 	language?: Language;
 }
 
-/** A sale that waits on a device: the server has not numbered and signed it yet. */
-export const isProvisional = (document: Pick<Document, "type" | "key">): boolean =>
-	document.type !== "quote" && document.key === null;
+/** Still waiting on a device, under a provisional number in place of the server's 20 digits. */
+export const isQueued = (document: Pick<Document, "consecutive">): boolean =>
+	!/^\d{20}$/.test(document.consecutive);
+
+const isProvisional = (document: Document): boolean => document.type !== "quote" && isQueued(document);
 
 export const receiptUrl = (publicUrl: string, documentId: string): string =>
 	publicUrl.replace(/\/$/, "") + fillPath(receiptLinkRoutes.page.path, { documentId });
@@ -52,7 +54,7 @@ export function layOutReceipt(document: Document, options: ReceiptOptions): Rece
 	const say = receiptWording(language);
 	const { key, currency } = document;
 	const provisional = isProvisional(document);
-	const unsignedNumber = provisional ? "provisionalNumber" : "number";
+	const unsignedNumber = isQueued(document) ? "provisionalNumber" : "number";
 	return {
 		title: say(provisional ? "provisional" : document.type),
 		shop: shopName(document.issuer),

@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { because, text } from "../api/fields";
-import type { PrintTemplate } from "../api/printing";
+import { type Paper, type PrintTemplate, papers } from "../api/printing";
 
-/** `system` is the device's own print dialog. */
-export const printerKinds = ["ethernet", "bluetooth", "system"] as const;
+/** `system` is a browser's print dialog. */
+const printerKinds = ["ethernet", "bluetooth", "system"] as const;
 export type PrinterKind = (typeof printerKinds)[number];
 
 /** A printer as one device keeps it. */
@@ -14,7 +14,9 @@ export const printerSchema = z.object({
 	/** An IP address or host name, or the Bluetooth device's id. Empty for the print dialog. */
 	address: z.string(),
 	port: z.number().nullable(),
-	templateId: z.string().nullable(),
+	templateId: z.string(),
+	/** The paper of that template when it was chosen, for the day that the template is gone. */
+	paper: z.enum(papers),
 	hasDrawer: z.boolean(),
 	/** Prints each new sale without being asked. */
 	automatic: z.boolean(),
@@ -35,7 +37,7 @@ export function parsePrinterAddress(typed: string): { address: string; port: num
 }
 
 export const printerFormSchema = printerSchema
-	.pick({ name: true, kind: true, address: true, templateId: true, hasDrawer: true, automatic: true })
+	.omit({ id: true, port: true, paper: true })
 	.refine(
 		({ kind, address }) => kind !== "ethernet" || parsePrinterAddress(address),
 		because("invalid_printer_address", { field: "address" }),
@@ -44,19 +46,25 @@ export const printerFormSchema = printerSchema
 		({ kind, address }) => kind !== "bluetooth" || address,
 		because("bluetooth_printer_needed", { field: "address" }),
 	);
-export type PrinterForm = z.output<typeof printerFormSchema>;
 
 /** Thermal printers take rolls. The print dialog takes any paper. */
 export const templatesFor = (kind: PrinterKind, templates: readonly PrintTemplate[]): PrintTemplate[] =>
 	templates.filter(({ paper }) => kind === "system" || paper !== "A4");
 
-/** The template that was asked for if it is among these, else the default, else the first. */
-export const pickTemplate = (
-	templates: readonly PrintTemplate[],
-	wantedId?: string | null,
-): PrintTemplate | undefined =>
-	templates.find(({ id }) => id === wantedId) ?? templates.find(({ isDefault }) => isDefault) ?? templates[0];
+export type PaperDesign = Pick<PrintTemplate, "paper" | "header" | "footer" | "showLogo">;
 
-/** A full sheet takes the texts of an A4 template, or of the default when there is none. */
-export const sheetTemplate = (templates: readonly PrintTemplate[]): PrintTemplate | undefined =>
-	pickTemplate(templates.filter(({ paper }) => paper === "A4")) ?? pickTemplate(templates);
+/** Printing must go on even on a device that has never fetched a template. */
+const plainDesign: PaperDesign = { paper: "80mm", header: "", footer: "", showLogo: true };
+
+export const defaultTemplate = (templates: readonly PrintTemplate[]): PrintTemplate | undefined =>
+	templates.find(({ isDefault }) => isDefault) ?? templates[0];
+
+/** A template made for this paper, or else the default's texts on it. */
+export function designForPaper(paper: Paper, templates: readonly PrintTemplate[]): PaperDesign {
+	const fitting = templates.filter((template) => template.paper === paper);
+	return { ...(defaultTemplate(fitting) ?? defaultTemplate(templates) ?? plainDesign), paper };
+}
+
+export const designForPrinter = (printer: Printer, templates: readonly PrintTemplate[]): PaperDesign =>
+	templatesFor(printer.kind, templates).find(({ id }) => id === printer.templateId) ??
+	designForPaper(printer.paper, templates);

@@ -25,7 +25,7 @@ const centred = (text: string, emphasis: Emphasis = "plain"): SlipBlock => ({
 	emphasis,
 });
 
-const pair = ({ label, value }: Fact, emphasis: Emphasis = "plain"): SlipBlock => ({
+export const pair = ({ label, value }: Fact, emphasis: Emphasis = "plain"): SlipBlock => ({
 	kind: "pair",
 	left: label,
 	right: value,
