@@ -1,0 +1,25 @@
+import type { CatalogItem } from "@pos/core/api/products";
+import { memo, type ReactNode } from "react";
+import { ListRow } from "@/components/ui";
+import { useCompany } from "@/store/session";
+import { shelfPriceOf, whereaboutsOf } from "./productFacts";
+import { StockBadge } from "./StockBadge";
+
+interface ProductRowProps {
+	item: CatalogItem;
+	onPress: (item: CatalogItem) => void;
+}
+
+export const ProductRow = memo(function ProductRow({ item, onPress }: ProductRowProps): ReactNode {
+	const { currency } = useCompany();
+	return (
+		<ListRow
+			onPress={() => onPress(item)}
+			subtitle={whereaboutsOf(item)}
+			testID="product"
+			title={item.name}
+			trailing={<StockBadge item={item} />}
+			value={shelfPriceOf(item, currency)}
+		/>
+	);
+});
