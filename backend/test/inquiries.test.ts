@@ -57,7 +57,7 @@ test("a question is one inquiry however it is resent, and bad input names its fi
 		[{ productId, qty: 0 }, "qty", "not_above"],
 		[{ productId, message: "x".repeat(501) }, "message", "too_long"],
 		[{}, "message", "inquiry_says_nothing"],
-		[{ kind: "hold" }, "productId", "required"],
+		[{ kind: "hold" }, "productId", "inquiry_needs_product"],
 	])
 		await expect(ask(body)).rejects.toMatchObject({
 			status: 400,
@@ -85,7 +85,10 @@ test("two people cannot both answer, and the mail has none of the stranger's tex
 	);
 	expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
 	const inquiry = await read(asked);
-	expect(replies.find(({ status }) => status === 409).body.details).toEqual({ by: inquiry.handledBy });
+	expect(replies.find(({ status }) => status === 409).body.details).toEqual({
+		by: inquiry.handledBy,
+		version: 2,
+	});
 	expect(inquiry).toMatchObject({ status: "answered", mustTell: false, customer: { id: customer.id } });
 	expect(await shop.owner.get(`/contacts/${customer.id}`)).toEqual(customer);
 

@@ -15,8 +15,8 @@ export async function readUnchanged(tx: Tx, id: string, version: number): Promis
 	const inquiry = found(await findInquiry(tx.db, "id", id));
 	if (inquiry.version === version) return inquiry;
 	throw inquiry.handledBy
-		? new Refusal("inquiry_handled", { by: inquiry.handledBy })
-		: new Refusal("inquiry_changed");
+		? new Refusal("inquiry_handled", { by: inquiry.handledBy, version: inquiry.version })
+		: new Refusal("inquiry_changed", { version: inquiry.version });
 }
 
 async function toAnswer(tx: Tx, input: AnswerInput): Promise<Answer> {

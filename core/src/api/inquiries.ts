@@ -62,7 +62,7 @@ const sayingWhatIsWanted = <Schema extends z.ZodType<RequestFields>>(schema: Sch
 	schema
 		.refine(
 			(request) => request.kind === "ask" || linesAsked(request).length > 0,
-			because("required", { field: "productId" }),
+			because("inquiry_needs_product", { field: "productId" }),
 		)
 		.refine(
 			(request) => request.kind !== "ask" || linesAsked(request).length > 0 || Boolean(request.message),

@@ -4,6 +4,7 @@ import type { RefusalTable } from "./table";
 export const inquiriesRefusals = {
 	invalid_contact: { status: 400, es: "Escriba un teléfono como 8888-0000 o un correo como nombre@ejemplo.com.", en: "Enter a phone number like 8888-0000 or an email address like name@example.com." },
 	inquiry_says_nothing: { status: 400, es: "Escriba qué producto se busca.", en: "Write which product is wanted." },
+	inquiry_needs_product: { status: 400, es: "Agregue al menos un producto.", en: "Add at least one product." },
 	inquiry_needs_contact: { status: 400, es: "Para avisar hace falta un teléfono o un correo.", en: "A notice needs a phone number or an email address." },
 	inquiry_product_twice: { status: 400, es: "Ponga cada producto una sola vez.", en: "List each product only once." },
 	arrival_in_the_past: { status: 400, es: "Elija hoy o una fecha posterior.", en: "Choose today or a later date." },

@@ -1,0 +1,80 @@
+import { type Demand, inquiryRoutes } from "@pos/core/api/inquiries";
+import { formatDay } from "@pos/core/calendar";
+import { quantityWithUnit } from "@pos/core/inquiries/news";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AvailableBadge } from "@/components/inquiries/labels";
+import { Chips, Columns, ListRow, QueryView, Screen, Section, Stack, Text } from "@/components/ui";
+import { currentLanguage } from "@/lib/i18n";
+import { useRouteQuery } from "@/lib/routeHooks";
+import { useAppNavigation } from "@/navigation/types";
+import { useCatalogItem } from "@/services/sync/catalog";
+
+const periods = [7, 30, 90];
+
+function WantedProduct({ productId, name, requests, qty, waiting }: Demand["products"][number]): ReactNode {
+	const { t } = useTranslation("inquiries");
+	const navigation = useAppNavigation();
+	const item = useCatalogItem(productId);
+	const facts = [
+		t("demand.requests", { count: requests }),
+		item && quantityWithUnit(qty, item, currentLanguage()),
+		waiting.customers > 0 && t("demand.waiting", { count: waiting.customers }),
+	];
+	return (
+		<ListRow
+			onPress={item && (() => navigation.navigate("ProductStock", { productId }))}
+			subtitle={facts.filter(Boolean).join(" · ")}
+			title={item?.name ?? name}
+			trailing={item && <AvailableBadge item={item} qty={waiting.qty} />}
+		/>
+	);
+}
+
+export function DemandScreen(): ReactNode {
+	const { t } = useTranslation("inquiries");
+	const [days, setDays] = useState(30);
+	const demand = useRouteQuery(
+		"inquiries",
+		inquiryRoutes.demand,
+		{ query: { days } },
+		{ keepPrevious: true },
+	);
+	return (
+		<Screen subtitle={t("demand.subtitle")} title={t("demand.title")}>
+			<Chips
+				label={t("demand.period")}
+				onChange={setDays}
+				options={periods.map((value) => ({ value, label: t("demand.days", { count: value }) }))}
+				value={days}
+			/>
+			<QueryView query={demand}>
+				{({ products, searches }) => (
+					<Columns gap="lg" minWidth={320}>
+						<Section hint={t("demand.productsHint")} plain title={t("demand.products")}>
+							<Stack gap="xs">
+								{products.map((product) => (
+									<WantedProduct key={product.productId} {...product} />
+								))}
+								{products.length === 0 && <Text color="soft">{t("demand.noProducts")}</Text>}
+							</Stack>
+						</Section>
+						<Section hint={t("demand.searchesHint")} plain title={t("demand.searches")}>
+							<Stack gap="xs">
+								{searches.map(({ term, count, lastDay }) => (
+									<ListRow
+										key={term}
+										subtitle={t("demand.lastSearched", { day: formatDay(lastDay) })}
+										title={term}
+										value={t("demand.times", { count })}
+									/>
+								))}
+								{searches.length === 0 && <Text color="soft">{t("demand.noSearches")}</Text>}
+							</Stack>
+						</Section>
+					</Columns>
+				)}
+			</QueryView>
+		</Screen>
+	);
+}
