@@ -32,7 +32,7 @@ function ArrivalDate({ form }: AnswerForm): ReactNode {
 	const { t } = useTranslation("inquiries");
 	const options = daysAhead.map((days) => ({
 		value: addDays(shopDay(Date.now()), days),
-		label: t(`answer.inDays.${days}`),
+		label: t(`answer.inDays.d${days}`),
 	}));
 	return (
 		<>

@@ -80,7 +80,7 @@ export const inquiries: typeof spanish = {
 		words: "Write an answer",
 		date: "Arrival date",
 		soon: "Dates coming up",
-		inDays: { 1: "Tomorrow", 3: "In 3 days", 7: "In a week" },
+		inDays: { d1: "Tomorrow", d3: "In 3 days", d7: "In a week" },
 		dateHint: "If the product is short, the customer also gets a notice when it arrives.",
 		product: "Product to offer",
 		text: "Answer",

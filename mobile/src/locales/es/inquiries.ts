@@ -79,7 +79,7 @@ export const inquiries = {
 		words: "Escribir respuesta",
 		date: "Fecha de llegada",
 		soon: "Fechas cercanas",
-		inDays: { 1: "Mañana", 3: "En 3 días", 7: "En una semana" },
+		inDays: { d1: "Mañana", d3: "En 3 días", d7: "En una semana" },
 		dateHint: "Si falta el producto, el cliente recibe además un aviso cuando llegue.",
 		product: "Producto que ofrece",
 		text: "Respuesta",

@@ -78,12 +78,13 @@ export function InquiriesScreen({ route, navigation }: ScreenProps<"Inquiries">)
 		{ query: { view, q, productId } },
 		{ keepPrevious: q !== "" },
 	);
-	const firstId = list.isPlaceholderData ? undefined : list.data?.[0]?.id;
+	// The panel opens on a list's first row once, and afterwards moves only when the user says.
 	const listKey = [view, q, productId].join();
-	const [selectedIn, setSelectedIn] = useState<string>();
-	if (firstId && selectedIn !== listKey && list.isFetchedAfterMount) {
-		setSelectedIn(listKey);
-		setSelectedId(firstId);
+	const [lastListKey, setLastListKey] = useState<string>();
+	const firstId = list.data?.[0]?.id;
+	if (list.isSuccess && !list.isFetching && (listKey !== lastListKey || (firstId && !selectedId))) {
+		setLastListKey(listKey);
+		setSelectedId(firstId ?? selectedId);
 	}
 
 	const open = (id: string): void =>
