@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { officialSeries } from "@pos/core/api/tax";
 import { startSandbox } from "@pos/sandbox/sandbox";
 import { expect, onTestFinished, test } from "vitest";
@@ -78,6 +79,10 @@ test("going live continues the numbering, undoes practice, ends other tokens and
 	const sale = await shop.reaches(await shop.sell(lines));
 	const damaged = [{ productId: screws.id, qty: 1, damaged: true }];
 	await shop.reaches(await shop.sell(damaged, { type: "creditNote", refDocId: sale.id, reason: "Dañado" }));
+	const counted = await shop.addProduct();
+	await shop.sell([{ productId: counted.id, qty: 4 }]);
+	await shop.owner.post(`/stock/${counted.id}/counts`, { id: randomUUID(), counted: 9, reason: "Conteo" });
+	await shop.sell([{ productId: counted.id, qty: 2 }]);
 	await shop.owner.get("/rates/usd-crc");
 	await shop.sandbox.put("/authority", { mode: "offline" });
 	const waiting = await shop.reaches(await shop.sell(lines), "contingency");
@@ -93,6 +98,7 @@ test("going live continues the numbering, undoes practice, ends other tokens and
 		quantitySold: 0,
 	});
 	expect((await shop.owner.get(`/products/${freight.id}`)).quantitySold).toBe(0);
+	expect(await shop.owner.get(`/products/${counted.id}`)).toMatchObject({ stock: 9, quantitySold: 0 });
 	await outside.put("/rates", { mode: "down" });
 	await expect(shop.owner.get("/rates/usd-crc")).rejects.toMatchObject({ code: "rate_unavailable" });
 

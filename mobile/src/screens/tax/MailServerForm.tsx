@@ -14,7 +14,9 @@ import {
 } from "@/components/ui";
 import { useRouteMutation } from "@/lib/routeHooks";
 import { useCompany, useUser } from "@/store/session";
+import { serverAddress } from "@/store/settings";
 import { FormSecret } from "./FormSecret";
+import { assertPrivateAddress } from "./privateAddress";
 import { PATIENT } from "./useTax";
 
 const usualPorts = { starttls: 587, tls: 465, none: 25 };
@@ -33,6 +35,7 @@ export function MailServerForm({ server }: Pick<MailStatus, "server">): ReactNod
 	} as const;
 	const form = useZodForm(mailServerSchema, { ...(server ?? blank), password: "" });
 	const submit = useSubmit(form, async (body) => {
+		assertPrivateAddress(serverAddress());
 		await save.mutateAsync({ body });
 		form.setValue("password", "");
 		toast(t("mail.sent", { email }), "good");

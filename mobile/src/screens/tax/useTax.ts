@@ -14,6 +14,8 @@ import { type FormOf, toast, toastError, useZodForm } from "@/components/ui";
 import { secureStore } from "@/devices/secureStore";
 import { useRouteMutation, useRouteQuery } from "@/lib/routeHooks";
 import { useCompany } from "@/store/session";
+import { serverAddress } from "@/store/settings";
+import { assertPrivateAddress } from "./privateAddress";
 
 /** For calls in which the server waits for Hacienda and for a mail server. */
 export const PATIENT = { timeoutMs: 120_000 };
@@ -55,6 +57,7 @@ export function useSaveCredentials(env: Environment): (body: TaxCredentials) => 
 	const key = useCopyKey(env);
 	const save = useRouteMutation(taxRoutes.saveCredentials, ["company"]);
 	return async (body) => {
+		assertPrivateAddress(serverAddress());
 		const status = await save.mutateAsync({ body });
 		await secureStore
 			.set(key, JSON.stringify(body))
