@@ -1,5 +1,5 @@
-/** `otherTab`: it becomes `ours` when that tab closes. `insecure`: browsers store only for HTTPS or localhost. */
-export type StorageClaim = "ours" | "otherTab" | "insecure";
+/** `otherTab`: it becomes `ours` when that tab closes. */
+export type StorageClaim = "ours" | "otherTab";
 
 /** A phone runs one copy of the app, and its database is always its own. */
 export function claimStorage(report: (claim: StorageClaim) => void): void {

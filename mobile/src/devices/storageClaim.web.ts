@@ -6,7 +6,6 @@ const PATIENCE_MS = 700;
 
 /** Only one tab can open the database file. The lock is held until the tab closes. */
 export const claimStorage: typeof Native.claimStorage = (report) => {
-	if (!window.isSecureContext) return report("insecure");
 	const waiting = setTimeout(() => report("otherTab"), PATIENCE_MS);
 	void navigator.locks.request(LOCK, () => {
 		clearTimeout(waiting);

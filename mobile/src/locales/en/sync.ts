@@ -22,11 +22,6 @@ export const sync: typeof spanish = {
 			title: "The app is already open in another tab",
 			message: "Carry on in that tab, or close it and this one will open by itself.",
 		},
-		insecure: {
-			title: "This address is not secure",
-			message:
-				"A browser stores products and sales only for https:// addresses or on the server itself (localhost). Ask for the shop's https:// address.",
-		},
 		failed: {
 			title: "This device's data could not be opened",
 			message:

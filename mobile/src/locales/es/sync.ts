@@ -20,11 +20,6 @@ export const sync = {
 			title: "La aplicación ya está abierta en otra pestaña",
 			message: "Siga en esa pestaña, o ciérrela y esta se abrirá sola.",
 		},
-		insecure: {
-			title: "Esta dirección no es segura",
-			message:
-				"El navegador solo guarda productos y ventas en direcciones https:// o en el propio servidor (localhost). Pida la dirección https:// de la tienda.",
-		},
 		failed: {
 			title: "No se pudieron abrir los datos de este equipo",
 			message:
