@@ -59,6 +59,7 @@ test("case 12: the reply is lost, then the timer and a manual resend fire togeth
 	await device.restart();
 	expect(device.stockOf(product)).toBe(7);
 	await until(() => device.status() === "offline");
+	await device.engine.outbox.drain();
 
 	device.tamper = (_route, deliver) => deliver();
 	device.clock.advance(10_000);

@@ -37,7 +37,7 @@ test.each([1, 2])(
 	async (seed) => {
 		const shop = await openShop();
 		const products = await Promise.all(
-			times(4).map(() => shop.addProduct({ unit: "m", stock: OPENING_STOCK })),
+			times(4).map(() => shop.addProduct({ unit: "M", stock: OPENING_STOCK })),
 		);
 		const devices = [];
 		for (const _ of times(3)) devices.push(await openDevice(shop, { as: await shop.hire("cashier") }));

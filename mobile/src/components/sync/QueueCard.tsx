@@ -21,7 +21,7 @@ const tones = { waiting: "warning", refused: "bad", handed: "info" } as const;
 
 function stateOf({ refusal }: QueueItem): keyof typeof tones {
 	if (!refusal) return "waiting";
-	return String(refusal.code) === "sale_kept_for_owner" ? "handed" : "refused";
+	return refusal.code === "sale_kept_for_owner" ? "handed" : "refused";
 }
 
 export function QueueCard({ item }: { item: QueueItem }): ReactNode {

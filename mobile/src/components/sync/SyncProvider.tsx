@@ -53,7 +53,7 @@ export function SyncProvider({ children }: PropsWithChildren): ReactNode {
 				) : (
 					<EmptyState
 						icon={problem === "otherTab" ? AppWindow : CircleAlert}
-						message={t(`storage.${problem}.message`, { cause: String(opened) })}
+						message={t(`storage.${problem}.message`, { cause: opened ? String(opened.cause ?? opened) : "" })}
 						title={t(`storage.${problem}.title`)}
 					/>
 				)}
