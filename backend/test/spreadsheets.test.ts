@@ -32,6 +32,14 @@ test.each([
 	expect(await rowsOf(file)).toEqual(table);
 });
 
+test("an empty cell between tabs keeps its column", async () => {
+	expect(await rowsOf("a\tb\tc\n\t\t3\n1\t\t3")).toEqual([
+		["a", "b", "c"],
+		["", "", "3"],
+		["1", "", "3"],
+	]);
+});
+
 test("keeps empty lines, so that row numbers are the spreadsheet's", async () => {
 	const rows = await rowsOf(`Lista de precios, enero\n\n${joined(";", "\n")}`);
 	expect(rows).toEqual([["Lista de precios, enero"], [""], ...table]);

@@ -3,6 +3,8 @@ import { type Cell, withoutNoise } from "./sheet";
 export const decimalMarks = ["comma", "point"] as const;
 export type DecimalMark = (typeof decimalMarks)[number];
 
+const LONGEST_NUMBER = 40;
+
 // A "?" is what a file saved in Windows-1252 keeps of the colón sign.
 const CURRENCY = /^(?:[₡¢?$]|US\$|CRC|USD)\s*|\s*(?:[₡¢$]|CRC|USD|colones)$/gi;
 
@@ -16,6 +18,7 @@ const spellings: Record<DecimalMark, RegExp> = { comma: spelling(",", "."), poin
 
 /** The value of a cell if its decimal mark is `mark`, or null if it cannot be read that way. */
 export function readAs(text: string, mark: DecimalMark): number | null {
+	if (text.length > LONGEST_NUMBER) return null;
 	const bare = text.replace(CURRENCY, "").replace("−", "-");
 	if (!spellings[mark].test(bare)) return null;
 	return Number(

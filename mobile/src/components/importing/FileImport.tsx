@@ -27,6 +27,8 @@ import { ReadingChoices } from "./ReadingChoices";
 import { SampleProducts } from "./SampleProducts";
 import { useImport } from "./useImport";
 
+const SAMPLE_ON_PHONE = 3;
+
 interface FileImportProps {
 	file: PickedFile;
 	sheet: string | undefined;
@@ -148,9 +150,9 @@ export function FileImport({ file, sheet, onOtherFile, onOtherSheet }: FileImpor
 			{run.error && <Banner message={errorMessage(run.error)} title={t("cutOff")} tone="bad" />}
 			<ImportQuestions choices={choices} choose={choose} report={report} />
 			{!blocked && <ImportCounts report={report} />}
-			{!wide && reading}
-			<SampleProducts sample={report.sample} />
 			<ProblemList report={report} />
+			<SampleProducts sample={wide ? report.sample : report.sample.slice(0, SAMPLE_ON_PHONE)} />
+			{!wide && reading}
 		</Screen>
 	);
 }

@@ -6,7 +6,7 @@ import { Badge, Button, Card, Dialog, List, Row, Section, Text } from "@/compone
 import { currentLanguage } from "@/lib/i18n";
 import { counted } from "./counted";
 
-const SHOWN_INLINE = 4;
+const SHOWN_INLINE = 3;
 
 export const problemText = ({ code, details }: ImportProblem): string =>
 	wordRefusal(code, details, currentLanguage());

@@ -109,7 +109,7 @@ export const importing: typeof spanish = {
 	},
 	assign: {
 		title: "Assign CABYS",
-		hint: "One code for many products at once",
+		hint: "One code for many products",
 		search: "Search products, like “tornillo”",
 		categories: "Categories",
 		selectAll: "Select all ({{amount}})",

@@ -107,7 +107,7 @@ export const importing = {
 	},
 	assign: {
 		title: "Asignar CABYS",
-		hint: "Un mismo código para muchos productos a la vez",
+		hint: "Un código para muchos productos",
 		search: "Buscar productos, como «tornillo»",
 		categories: "Categorías",
 		selectAll: "Seleccionar todos ({{amount}})",
