@@ -36,7 +36,7 @@ test("ask → answer, and a second answer is never sent unawares @both", async (
 	await expect(shown(cashier, "Cliente registrado")).toBeVisible();
 	await expectAccessible(cashier);
 
-	await button(cashier, "Escribir respuesta").click();
+	await button(cashier, "Otra respuesta").click();
 	await field(cashier, "Respuesta").fill("Solo para agua fría.");
 	const [inquiry] = (await shop.owner.get("/stock-inquiries")).items;
 	await shop.owner.post(`/stock-inquiries/${inquiry.id}/answer`, { version: 1, answer: { kind: "inStock" } });
@@ -47,7 +47,7 @@ test("ask → answer, and a second answer is never sent unawares @both", async (
 
 	await button(cashier, "Enviar respuesta").click();
 	await expect(customer.getByText("Solo para agua fría.")).toBeVisible();
-	expect((await shop.mailTo(ANA))[0].text).toContain(`${product.name} · 1 unid.`);
+	expect((await shop.mailTo(ANA))[0].text).toContain(`1 unid. · ${product.name}`);
 });
 
 test("out of stock → stock arrives → one mail, and a WhatsApp message ready for a phone number", async ({

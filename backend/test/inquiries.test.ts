@@ -3,14 +3,13 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, shopDay } from "@pos/core/time";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { completeHold } from "../src/inquiries/holds";
-import { moveStock } from "../src/stock/ledger";
-import { until } from "./support/client";
-import { testShop } from "./support/test-shop";
+import { listen, until } from "./support/client";
+import { postgresUrl, testShop } from "./support/test-shop";
 
 const ANA = "ana@example.com";
 
-async function inquiryShop() {
-	const shop = await testShop({ stage: "company" });
+async function inquiryShop(stage = "company") {
+	const shop = await testShop({ stage });
 	const read = ({ id }) => shop.owner.get(`/stock-inquiries/${id}`);
 	return {
 		shop,
@@ -23,10 +22,14 @@ async function inquiryShop() {
 			}),
 		reaches: (inquiry, status) => until(async () => (await read(inquiry)).status === status),
 		heldOf: async ({ id }) => (await shop.owner.get(`/products/${id}`)).held,
-		receive: ({ id }, qty) =>
-			shop.context.database.write((tx) =>
-				moveStock(tx, { userId: shop.owner.user.id }, [{ productId: id, kind: "purchase", qty }]),
-			),
+		async receive({ id: productId }, qty) {
+			const supplier = await shop.addContact({ kind: "supplier", idNumber: null });
+			await shop.owner.post("/purchases", {
+				id: randomUUID(),
+				supplierId: supplier.id,
+				lines: [{ productId, qty, unitCost: 500 }],
+			});
+		},
 	};
 }
 
@@ -171,6 +174,37 @@ test("case 17: of two holds of 5 confirmed at once one stands; its lapse frees t
 		"Su pedido está apartado",
 	]);
 });
+
+test("case 17: counter sales of held stock stand with a warning, and the holder's own sale has none", async () => {
+	const { shop, ask, act, read, heldOf } = await inquiryShop("ready");
+	const [mine, contested] = [await shop.addProduct({ stock: 5 }), await shop.addProduct({ stock: 5 })];
+	const hold = async ({ id }) => act(await ask({ productId: id, kind: "hold", qty: 5 }), "hold");
+	const sell = ({ id }, fields = {}) => shop.sell([{ productId: id, qty: 5 }], fields);
+
+	const held = await hold(mine);
+	const sale = await sell(mine, { holdId: held.id });
+	expect(sale.warnings).toEqual([]);
+	expect(await read(held)).toMatchObject({ status: "sold", documentId: sale.id });
+	expect(await heldOf(mine)).toBe(0);
+
+	await hold(contested);
+	const sales = await Promise.all([sell(contested), sell(contested)]);
+	expect(sales.map(({ warnings }) => warnings[0].code).sort()).toEqual(["held_stock", "negative_stock"]);
+});
+
+test.runIf(postgresUrl)(
+	"with two servers, stock that comes in through one sends one notice in all",
+	async () => {
+		const { shop, ask, reaches, receive } = await inquiryShop();
+		const product = await shop.addProduct({ stock: 0 });
+		const stream = await listen(`${(await shop.addServer()).url}/storefront/events`);
+		const waiting = await ask({ productId: product.id, kind: "notify" });
+		await receive(product, 2);
+		await reaches(waiting, "arrived");
+		expect((await until(() => stream.events[0])).data.items).toMatchObject([{ quantity: 2 }]);
+		expect(await shop.mailTo(ANA)).toHaveLength(1);
+	},
+);
 
 test("whatever is done to holds, the stock held is the sum of those that stand", async () => {
 	const { shop, ask, heldOf } = await inquiryShop();

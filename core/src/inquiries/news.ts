@@ -86,7 +86,7 @@ export const quantityWithUnit = (
 ): string => `${formatQuantity(qty)} ${unitSuffix(of, language)}`;
 
 export const describeLine = (line: InquiryLine, language: Language): string =>
-	`${line.name} · ${quantityWithUnit(line.qty, line, language)}`;
+	`${quantityWithUnit(line.qty, line, language)} · ${line.name}`;
 
 export const describeAvailability = (
 	{ availability, quantity = 0 }: PublicProduct,

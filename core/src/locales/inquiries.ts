@@ -8,7 +8,7 @@ export const inquiryWords = {
 	holdAskedTitle: { es: "Recibimos su pedido", en: "We have your order" },
 	holdAskedBody: { es: "Espere nuestra confirmación antes de venir: todavía no está apartado.", en: "Wait for us to confirm before you come: it is not held yet." },
 	waitingTitle: { es: "Le avisaremos cuando llegue", en: "We will tell you when it arrives" },
-	waitingBody: { es: "Recibirá un solo aviso, cuando tengamos la cantidad que necesita.", en: "You will get one notice, once we have the quantity you need." },
+	waitingBody: { es: "Recibirá un aviso apenas tengamos la cantidad que necesita.", en: "You will get one notice, once we have the quantity you need." },
 	heldTitle: { es: "Su pedido está apartado", en: "Your order is on hold" },
 	heldBody: { es: "Se lo guardamos hasta el {{day}} a las {{time}}. Diga el código {{reference}} en la caja y pague al recoger.", en: "We will keep it until {{day}} at {{time}}. Give the code {{reference}} at the counter and pay on pickup." },
 	arrivedTitle: { es: "Ya llegó lo que esperaba", en: "What you were waiting for is here" },

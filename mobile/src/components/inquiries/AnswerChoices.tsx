@@ -1,4 +1,5 @@
 import type { Inquiry } from "@pos/core/api/inquiries";
+import { canSupply } from "@pos/core/inquiries/public-product";
 import { isAnswerable } from "@pos/core/inquiries/states";
 import Ban from "lucide-react-native/icons/ban";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
@@ -8,6 +9,7 @@ import Repeat from "lucide-react-native/icons/repeat";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Columns, Section } from "@/components/ui";
+import { useCatalogItem } from "@/services/sync/catalog";
 import { ActionButton } from "./ActionButton";
 import { AnswerDialog, type TypedAnswer } from "./AnswerDialog";
 import { sendAnswer } from "./actions";
@@ -20,6 +22,8 @@ export function AnswerChoices({ inquiry }: { inquiry: Inquiry }): ReactNode {
 	const { status, kind, version } = inquiry;
 	const asksHold = status === "open" && kind === "hold";
 	const unfolded = status === "open" || reopenedAt === version;
+	const item = useCatalogItem(inquiry.productId);
+	const covered = item !== undefined && canSupply(item, inquiry.qty ?? 0);
 	const look = { variant: "neutral", size: "small", grow: true } as const;
 	return (
 		<>
@@ -37,6 +41,7 @@ export function AnswerChoices({ inquiry }: { inquiry: Inquiry }): ReactNode {
 							icon={Check}
 							label={t("answer.inStock")}
 							run={() => sendAnswer(inquiry, { kind: "inStock" })}
+							variant={covered ? "primary" : "neutral"}
 						/>
 					)}
 					<Columns gap="xs" minWidth={150}>

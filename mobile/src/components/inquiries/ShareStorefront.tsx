@@ -1,10 +1,15 @@
+import { shopName } from "@pos/core/api/company";
 import { STOREFRONT_PATH } from "@pos/core/inquiries/links";
+import { posterHtml } from "@pos/core/inquiries/poster";
 import ExternalLink from "lucide-react-native/icons/external-link";
+import Printer from "lucide-react-native/icons/printer";
 import Share from "lucide-react-native/icons/share-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Columns, QrCode, Section, Stack, Text, toast, toastError } from "@/components/ui";
 import { files } from "@/devices/files";
+import { printerPort } from "@/devices/printer";
+import { currentLanguage } from "@/lib/i18n";
 import { useCompany } from "@/store/session";
 
 const THIS_COMPUTER = /\/\/(localhost|127\.0\.0\.1)\b/;
@@ -19,6 +24,10 @@ export function ShareStorefront(): ReactNode {
 		files
 			.shareText(url)
 			.then((how) => (how === "copied" ? toast(t("settings.copied")) : undefined), toastError);
+	const printPoster = (): Promise<void> =>
+		printerPort
+			.printPage(posterHtml(shopName(company), url, currentLanguage()))
+			.catch(() => toast(t("settings.posterFailed"), "bad"));
 
 	return (
 		<Section hint={t("settings.linkHint")} title={t("settings.link")}>
@@ -32,6 +41,7 @@ export function ShareStorefront(): ReactNode {
 				</Stack>
 				<Stack gap="xs">
 					<Button icon={Share} label={t("settings.share")} onPress={share} variant="secondary" />
+					<Button icon={Printer} label={t("settings.poster")} onPress={printPoster} variant="secondary" />
 					<Button
 						icon={ExternalLink}
 						label={t("settings.open")}

@@ -72,12 +72,12 @@ export const inquiries: typeof spanish = {
 	answer: {
 		title: "Answer",
 		cannotHold: "Can't hold it?",
-		again: "Send another answer",
+		again: "Answer again",
 		inStock: "We have it",
 		arrives: "Arrives on a date",
 		alternative: "Offer another",
 		notCarried: "We don't carry it",
-		words: "Write an answer",
+		words: "Other answer",
 		date: "Arrival date",
 		soon: "Dates coming up",
 		inDays: { d1: "Tomorrow", d3: "In 3 days", d7: "In a week" },
@@ -100,7 +100,7 @@ export const inquiries: typeof spanish = {
 	sell: "Sell",
 	seeSale: "See the sale",
 	cancel: {
-		action: "Close with no answer",
+		action: "Close request",
 		release: "Release hold",
 		title: "Close this request?",
 		message: "The customer's link will show it as cancelled.",

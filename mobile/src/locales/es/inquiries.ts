@@ -71,12 +71,12 @@ export const inquiries = {
 	answer: {
 		title: "Responder",
 		cannotHold: "¿No se puede apartar?",
-		again: "Enviar otra respuesta",
+		again: "Responder de nuevo",
 		inStock: "Sí lo tenemos",
 		arrives: "Llega en fecha",
 		alternative: "Ofrecer otro",
 		notCarried: "No lo manejamos",
-		words: "Escribir respuesta",
+		words: "Otra respuesta",
 		date: "Fecha de llegada",
 		soon: "Fechas cercanas",
 		inDays: { d1: "Mañana", d3: "En 3 días", d7: "En una semana" },
@@ -99,7 +99,7 @@ export const inquiries = {
 	sell: "Vender",
 	seeSale: "Ver la venta",
 	cancel: {
-		action: "Cerrar sin responder",
+		action: "Cerrar solicitud",
 		release: "Liberar apartado",
 		title: "¿Cerrar esta solicitud?",
 		message: "El cliente la verá cancelada en su enlace.",

@@ -108,7 +108,12 @@ export function InquiriesScreen({ route, navigation }: ScreenProps<"Inquiries">)
 			actions={
 				<>
 					{wide ? <Button {...demand} /> : <IconButton {...demand} />}
-					<Button icon={Plus} label={t("note.action")} onPress={() => setNoting(true)} />
+					<Button
+						icon={wide ? Plus : undefined}
+						label={t("note.action")}
+						onPress={() => setNoting(true)}
+						size={wide ? "regular" : "small"}
+					/>
 				</>
 			}
 			aside={wide && <InquiryPanel id={selectedId} key={selectedId} />}
