@@ -15,6 +15,7 @@ export interface LoggedChanges extends CatalogPosition {
 }
 
 const PAGE_SIZE = 2000;
+const MAX_ROWS_A_WRITE = 100;
 const MIN_WASTE_TO_COMPACT = 5000;
 
 /**
@@ -26,6 +27,8 @@ export class CatalogLog {
 	private entries = 0;
 	private compacting = false;
 	private writes: Promise<void> = Promise.resolve();
+	/** Rows that arrive while the disk is busy go in together. */
+	private nextRows: (typeof catalogLog.$inferInsert)[] | null = null;
 	private broken = false;
 
 	constructor(db: LocalDatabase) {
@@ -65,7 +68,18 @@ export class CatalogLog {
 		const size = items.length + removedIds.length;
 		const changes = JSON.stringify([items.map(packItem), removedIds]);
 		this.entries += size;
-		return this.write(() => this.db.insert(catalogLog).values({ epoch, version, size, changes }));
+		const row = { epoch, version, size, changes };
+		if (this.nextRows && this.nextRows.length < MAX_ROWS_A_WRITE) {
+			this.nextRows.push(row);
+			return this.writes;
+		}
+		const rows = [row];
+		const written = this.write(() => {
+			if (this.nextRows === rows) this.nextRows = null;
+			return this.db.insert(catalogLog).values(rows);
+		});
+		this.nextRows = rows;
+		return written;
 	}
 
 	clear(): Promise<void> {
@@ -105,6 +119,7 @@ export class CatalogLog {
 
 	/** After a failed write nothing more is written: the log stays older but whole, and the next start catches up. */
 	private write(statement: () => PromiseLike<unknown>): Promise<void> {
+		this.nextRows = null;
 		this.writes = this.writes
 			.then(async () => {
 				if (!this.broken) await statement();

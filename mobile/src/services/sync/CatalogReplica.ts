@@ -2,9 +2,10 @@ import type { CatalogChanges } from "@pos/core/api/live";
 import type { CatalogItem } from "@pos/core/api/products";
 import { Catalog } from "@pos/core/catalog/catalog";
 import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import { CatalogLog, type CatalogPosition, type LoggedChanges } from "../../db/CatalogLog";
 import type { LocalDatabase } from "../../db/database";
-import { type Quantities, quantitiesAfter, type StockEffect } from "./pendingStock";
+import { byProduct, type EffectsByProduct, quantitiesAfter, type StockEffect } from "./pendingStock";
 
 export interface ReplicaState {
 	/** Goes up whenever `shown` changes. */
@@ -25,8 +26,7 @@ export class CatalogReplica {
 	position = START;
 	private readonly log: CatalogLog;
 	private readonly serverItems = new Map<string, CatalogItem>();
-	private effects: readonly StockEffect[] = [];
-	private pending = new Map<string, Quantities>();
+	private pending: EffectsByProduct = new Map();
 
 	constructor(db: LocalDatabase) {
 		this.log = new CatalogLog(db);
@@ -83,8 +83,14 @@ export class CatalogReplica {
 	}
 
 	showPending(effects: readonly StockEffect[]): void {
-		this.effects = effects;
-		if (this.show([], [])) this.publish({});
+		const before = this.pending;
+		this.pending = byProduct(effects);
+		const moved = [...new Set([...before.keys(), ...this.pending.keys()])]
+			.filter((id) => !shallow(before.get(id), this.pending.get(id)))
+			.flatMap((id) => this.serverItems.get(id) ?? []);
+		if (moved.length === 0) return;
+		this.shown.apply(moved.map(this.withPending));
+		this.publish({});
 	}
 
 	setSynonyms(groups: string[][]): void {
@@ -96,23 +102,13 @@ export class CatalogReplica {
 		this.position = { epoch, version };
 		for (const item of items) this.serverItems.set(item.id, item);
 		for (const id of removedIds) this.serverItems.delete(id);
-		this.show(items, removedIds);
+		this.shown.apply(items.map(this.withPending), removedIds);
 	}
 
-	/** Passes on the server's changes, and the products whose pending quantities moved. True if there were any. */
-	private show(changed: readonly CatalogItem[], removedIds: readonly string[]): boolean {
-		const before = this.pending;
-		this.pending = quantitiesAfter(this.effects, this.serverItem);
-		const moved = [...new Set([...before.keys(), ...this.pending.keys()])]
-			.filter((id) => before.get(id)?.stock !== this.pending.get(id)?.stock)
-			.flatMap((id) => this.serverItems.get(id) ?? []);
-		const items = [...changed, ...moved].map((item) => {
-			const pending = this.pending.get(item.id);
-			return pending ? { ...item, ...pending } : item;
-		});
-		this.shown.apply(items, removedIds);
-		return items.length > 0;
-	}
+	private readonly withPending = (item: CatalogItem): CatalogItem => {
+		const effects = this.pending.get(item.id);
+		return effects ? { ...item, ...quantitiesAfter(item, effects) } : item;
+	};
 
 	private startOver(epoch: string): void {
 		this.forget();

@@ -13,7 +13,7 @@ import type { CatalogReplica } from "./CatalogReplica";
 import { coalesce } from "./coalesce";
 import { maySend, sendJob } from "./jobs";
 import { type Link, SLOW_AFTER_MS } from "./Link";
-import { quantitiesAfter, type StockEffect } from "./pendingStock";
+import { pinEffects, type StockEffect } from "./pendingStock";
 import { type Clock, StorageFailure, type Till } from "./ports";
 
 export type QueueItem = Pick<QueueRow, "id" | "createdAt" | "job" | "refusal">;
@@ -198,10 +198,8 @@ export class Outbox {
 	}
 
 	private pin(entries: readonly Entry[], allEffects: readonly StockEffect[]): void {
-		const toPin = new Set(entries.flatMap((entry) => entry.effects));
-		quantitiesAfter(allEffects, this.parts.replica.serverItem, (effect, before) => {
-			if (toPin.has(effect)) effect.before = before;
-		});
+		const toPin = entries.flatMap((entry) => entry.effects);
+		pinEffects(toPin, allEffects, this.parts.replica.serverItem);
 		for (const entry of entries) entry.tried = true;
 	}
 

@@ -2,7 +2,7 @@ import type { Document } from "@pos/core/api/documents";
 import type { CatalogItem } from "@pos/core/api/products";
 import { difference, sum } from "@pos/core/money";
 
-export type Quantities = Pick<CatalogItem, "stock" | "quantitySold">;
+type Quantities = Pick<CatalogItem, "stock" | "quantitySold">;
 type FindItem = (id: string) => CatalogItem | undefined;
 
 /** What a queued sale takes from one product. */
@@ -23,21 +23,42 @@ export function stockEffectsOf(document: Document, find: FindItem): StockEffect[
 		.map((line) => ({ productId: line.productId, qty: line.baseQty }));
 }
 
-/** The quantities of each product after these effects, in order. `visit` sees what each one started from. */
-export function quantitiesAfter(
-	effects: readonly StockEffect[],
-	find: FindItem,
-	visit?: (effect: StockEffect, before: Quantities) => void,
-): Map<string, Quantities> {
-	const quantities = new Map<string, Quantities>();
+export type EffectsByProduct = ReadonlyMap<string, readonly StockEffect[]>;
+
+export function byProduct(effects: readonly StockEffect[]): EffectsByProduct {
+	const groups = new Map<string, StockEffect[]>();
 	for (const effect of effects) {
-		const from = effect.before ?? quantities.get(effect.productId) ?? find(effect.productId);
-		if (!from) continue;
-		visit?.(effect, { stock: from.stock, quantitySold: from.quantitySold });
-		quantities.set(effect.productId, {
-			stock: difference(from.stock, effect.qty),
-			quantitySold: sum([from.quantitySold, effect.qty]),
-		});
+		const group = groups.get(effect.productId);
+		if (group) group.push(effect);
+		else groups.set(effect.productId, [effect]);
 	}
-	return quantities;
+	return groups;
+}
+
+/** One product's quantities after its effects, which are in the order of sale. */
+export function quantitiesAfter(onServer: Quantities, effects: readonly StockEffect[]): Quantities {
+	const counted = effects.slice(
+		Math.max(
+			0,
+			effects.findLastIndex((effect) => effect.before),
+		),
+	);
+	const from = counted[0]?.before ?? onServer;
+	const qty = sum(counted.map((effect) => effect.qty));
+	return { stock: difference(from.stock, qty), quantitySold: sum([from.quantitySold, qty]) };
+}
+
+/** Gives each effect in `toPin` its `before`. `all` holds those and every other pending effect, in order. */
+export function pinEffects(toPin: readonly StockEffect[], all: readonly StockEffect[], find: FindItem): void {
+	const wanted = new Set(toPin);
+	const groups = byProduct(all);
+	for (const productId of byProduct(toPin).keys()) {
+		const item = find(productId);
+		if (!item) continue;
+		let current: Quantities = { stock: item.stock, quantitySold: item.quantitySold };
+		for (const effect of groups.get(productId) ?? []) {
+			if (wanted.has(effect)) effect.before = current;
+			current = quantitiesAfter(current, [effect]);
+		}
+	}
 }
