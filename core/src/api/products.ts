@@ -62,12 +62,14 @@ export const productSchema = catalogItemSchema.extend({ cost: z.number().optiona
 export type Product = z.output<typeof productSchema>;
 
 export const barcode = text(48);
+export const MAX_EXTRA_BARCODES = 20;
+export const MAX_PACKS = 10;
 
 const productFields = z.object({
 	name: text(200),
 	internalCode: text(40),
 	barcode: blankable(barcode),
-	extraBarcodes: z.array(barcode).max(20),
+	extraBarcodes: z.array(barcode).max(MAX_EXTRA_BARCODES),
 	cabys: blankable(cabys),
 	unit: z.enum(units),
 	unitLabel: blankable(text(20)),
@@ -85,7 +87,7 @@ const productFields = z.object({
 				barcode: blankable(barcode).optional(),
 			}),
 		)
-		.max(10),
+		.max(MAX_PACKS),
 	category: blankable(text(60)),
 	location: blankable(text(60)),
 	supplierId: id.nullable(),

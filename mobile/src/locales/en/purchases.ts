@@ -1,3 +1,46 @@
 import type { purchases as spanish } from "../es/purchases";
 
-export const purchases: typeof spanish = {};
+export const purchases: typeof spanish = {
+	add: "Record a purchase",
+	monthTotal: "This month: {{total}} before VAT",
+	emptyTitle: "No purchases yet",
+	emptyMessage: "Record the goods that arrive: it raises the stock and updates the cost.",
+	supplier: "Supplier",
+	date: "Date",
+	reference: "Invoice no.",
+	referenceHint: "Optional: the one on the supplier's invoice or delivery note.",
+	products: "Products",
+	lines_one: "{{count}} product",
+	lines_other: "{{count}} products",
+	total: "Total before VAT",
+	recordedBy: "Recorded by",
+	reversed: "Reversed",
+	detailTitle: "Purchase",
+	reversedBy: "Reversed by {{name}} on {{when}}",
+	reverse: "Reverse purchase",
+	reverseHint:
+		"Its goods leave the stock, and their cost goes back to what it would be without it. If only one figure was wrong, reverse it and record it again.",
+	reason: "Reason",
+	reversedToast: "Purchase reversed",
+	again: "Record it again",
+	form: {
+		fromXml: "Have the invoice's XML? Upload it and the goods come in with no typing.",
+		upload: "Upload XML",
+		addLine: "Add product",
+		newProduct: "It is a new product: create it",
+		noLines: "Search for or scan each product that arrived.",
+		qty: "Quantity",
+		unitCost: "Unit cost before VAT",
+		removeLine: "Remove {{name}}",
+		gone: "Deleted product",
+		save: "Save purchase",
+		saved: "Purchase recorded: the stock has gone up",
+	},
+	picker: {
+		search: "Search suppliers",
+		add: "New supplier",
+		none: "No supplier",
+		emptyTitle: "No supplier has that name",
+		emptyMessage: "Add it with “New supplier”.",
+	},
+};

@@ -1,8 +1,132 @@
-import type { ReactNode } from "react";
+import type { CatalogItem } from "@pos/core/api/products";
+import Package from "lucide-react-native/icons/package";
+import Plus from "lucide-react-native/icons/plus";
+import SearchX from "lucide-react-native/icons/search-x";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/ui";
+import { CategoryChips } from "@/components/catalog/CategoryChips";
+import { emptySearch, ProductSearchBar } from "@/components/catalog/ProductSearchBar";
+import { type InventoryFilter, InventoryFilters } from "@/components/stock/InventoryFilters";
+import { ProductTable } from "@/components/stock/ProductTable";
+import { StockPanel } from "@/components/stock/StockPanel";
+import { ToolsButton } from "@/components/stock/ToolsButton";
+import { useProductScan } from "@/components/stock/useProductScan";
+import { StaleBanner } from "@/components/sync/StaleBanner";
+import { SyncPill } from "@/components/sync/SyncPill";
+import { Button, IconButton, Row, Screen, Stack, useWide } from "@/components/ui";
+import { useDebounced } from "@/lib/useDebounced";
+import type { ScreenProps } from "@/navigation/types";
+import { getCatalogItem, useCatalogSearch, useStockCounts } from "@/services/sync/catalog";
+import { useMay } from "@/store/session";
 
-export function InventoryScreen(): ReactNode {
-	const { t } = useTranslation();
-	return <Screen title={t("screens.Inventory")} />;
+/**
+ * The row in the panel: the first of each new search, once typing pauses, and then whichever is pressed. A sale
+ * that reorders the list does not change it, since a dialog may be open on that product.
+ */
+function useSelection(
+	listKey: string,
+	firstId: string | undefined,
+): [string | undefined, (id: string) => void] {
+	const [choice, setChoice] = useState<{ listKey: string; id?: string }>({ listKey });
+	const settled = useDebounced(listKey) === listKey;
+	const holds =
+		choice.listKey === listKey && choice.id !== undefined && getCatalogItem(choice.id) !== undefined;
+	if (settled && !holds && (choice.id !== firstId || choice.listKey !== listKey))
+		setChoice({ listKey, id: firstId });
+	return [choice.id, useCallback((id) => setChoice({ listKey, id }), [listKey])];
+}
+
+export function InventoryScreen({ route: { params }, navigation }: ScreenProps<"Inventory">): ReactNode {
+	const { t } = useTranslation(["inventory", "common"]);
+	const wide = useWide();
+	const keepsStock = useMay("keepStock");
+	const hasProducts = useStockCounts().products > 0;
+	const [search, setSearch] = useState(emptySearch);
+	const [category, setCategory] = useState<string | null>(null);
+	const [filter, setFilter] = useState<InventoryFilter>(params?.stock ?? null);
+	const archived = filter === "archived";
+	const results = useCatalogSearch({ ...search, category, archived, stock: archived ? null : filter });
+	const first = results.items[0];
+	const [selectedId, select] = useSelection(JSON.stringify([search, category, filter]), first?.id);
+
+	const showOnly = useCallback((q: string, stock: InventoryFilter) => {
+		setSearch({ ...emptySearch, q });
+		setCategory(null);
+		setFilter(stock);
+	}, []);
+	useEffect(() => {
+		if (params?.stock) showOnly("", params.stock);
+	}, [params, showOnly]);
+
+	const openPage = useCallback(
+		({ id }: CatalogItem) => navigation.navigate("ProductStock", { productId: id }),
+		[navigation],
+	);
+	const open = wide ? ({ id }: CatalogItem) => select(id) : openPage;
+	const { onScan, unknownCode } = useProductScan((item) =>
+		wide ? showOnly(item.internalCode, null) : openPage(item),
+	);
+	const add = (): void => navigation.navigate("ProductForm");
+
+	const empty = hasProducts
+		? {
+				icon: SearchX,
+				title: t("empty.noMatch"),
+				message: t("empty.noMatchHint"),
+				action: { label: t("empty.showAll"), onPress: () => showOnly("", null) },
+			}
+		: {
+				icon: Package,
+				title: t("empty.title"),
+				message: t(keepsStock ? "empty.message" : "empty.askStaff"),
+				action: keepsStock ? { label: t("empty.add"), onPress: add } : undefined,
+			};
+	const keeping = keepsStock && (
+		<>
+			<ToolsButton />
+			{wide ? (
+				<Button aria-label={t("addProduct")} icon={Plus} label={t("product")} onPress={add} />
+			) : (
+				<IconButton icon={Plus} label={t("addProduct")} onPress={add} variant="primary" />
+			)}
+		</>
+	);
+
+	return (
+		<Screen
+			actions={
+				<>
+					<SyncPill />
+					{keeping}
+				</>
+			}
+			aside={wide && hasProducts && <StockPanel productId={selectedId} />}
+			scroll={false}
+			title={wide ? undefined : t("common:screens.Inventory")}
+		>
+			<Row align="start">
+				<Stack grow>
+					<ProductSearchBar
+						onChange={setSearch}
+						onScan={onScan}
+						onSubmit={() =>
+							first ? open(first) : search.mode === "barcode" && search.q.trim() && onScan(search.q.trim())
+						}
+						value={search}
+					/>
+				</Stack>
+				{wide && <Row align="stretch">{keeping}</Row>}
+			</Row>
+			<StaleBanner />
+			<Stack gap="xs">
+				<Row justify="between">
+					<InventoryFilters onChange={setFilter} value={filter} />
+					{wide && <SyncPill />}
+				</Row>
+				<CategoryChips onChange={setCategory} value={category} />
+			</Stack>
+			<ProductTable empty={empty} onPress={open} results={results} selectedId={selectedId} />
+			{unknownCode}
+		</Screen>
+	);
 }

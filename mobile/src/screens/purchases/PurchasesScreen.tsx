@@ -1,8 +1,76 @@
+import { type PurchaseSummary, purchaseRoutes } from "@pos/core/api/purchases";
+import { formatDay } from "@pos/core/calendar";
+import { formatMoney } from "@pos/core/format";
+import { shopDay } from "@pos/core/time";
+import Plus from "lucide-react-native/icons/plus";
+import Truck from "lucide-react-native/icons/truck";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/ui";
+import { dotted } from "@/components/stock/words";
+import { Badge, Button, type Column, ListRow, QueryList, Row, Screen, TitleCell } from "@/components/ui";
+import { useRoutePages, useRouteQuery } from "@/lib/routeHooks";
+import type { ScreenProps } from "@/navigation/types";
+import { useCompany } from "@/store/session";
 
-export function PurchasesScreen(): ReactNode {
-	const { t } = useTranslation();
-	return <Screen title={t("screens.Purchases")} />;
+const related = ["SupplierInvoices", "Expenses"] as const;
+
+export function PurchasesScreen({ navigation }: ScreenProps<"Purchases">): ReactNode {
+	const { t } = useTranslation(["purchases", "common"]);
+	const { currency } = useCompany();
+	const purchases = useRoutePages("purchases", purchaseRoutes.list, { query: {} });
+	const month = useRouteQuery("purchases", purchaseRoutes.total, {
+		query: { month: shopDay(Date.now()).slice(0, 7) },
+	}).data;
+	const open = ({ id }: PurchaseSummary): void => navigation.navigate("Purchase", { purchaseId: id });
+	const reversedBadge = ({ reversal }: PurchaseSummary): ReactNode =>
+		reversal && <Badge label={t("reversed")} tone="warning" />;
+	const columns: Column<PurchaseSummary>[] = [
+		{ title: t("date"), cell: ({ date }) => formatDay(date), width: 100 },
+		{
+			title: t("supplier"),
+			cell: (row) => <TitleCell subtitle={row.reference} title={row.supplierName} />,
+			flex: 2,
+		},
+		{ title: t("products"), cell: (row) => reversedBadge(row) ?? t("lines", { count: row.lineCount }) },
+		{ title: t("total"), cell: ({ total }) => formatMoney(total, currency), width: 140, align: "right" },
+	];
+	return (
+		<Screen
+			actions={<Button icon={Plus} label={t("add")} onPress={() => navigation.navigate("PurchaseForm")} />}
+			scroll={false}
+			subtitle={month && t("monthTotal", { total: formatMoney(month.total, currency) })}
+			title={t("common:screens.Purchases")}
+		>
+			<Row wrap>
+				{related.map((screen) => (
+					<Button
+						key={screen}
+						label={t(`common:screens.${screen}`)}
+						onPress={() => navigation.navigate(screen)}
+						size="small"
+						variant="neutral"
+					/>
+				))}
+			</Row>
+			<QueryList
+				empty={{ icon: Truck, title: t("emptyTitle"), message: t("emptyMessage") }}
+				keyOf={(purchase) => purchase.id}
+				query={purchases}
+				renderItem={(purchase) => (
+					<ListRow
+						onPress={() => open(purchase)}
+						subtitle={dotted(
+							formatDay(purchase.date),
+							purchase.reference,
+							t("lines", { count: purchase.lineCount }),
+						)}
+						title={purchase.supplierName}
+						trailing={reversedBadge(purchase)}
+						value={formatMoney(purchase.total, currency)}
+					/>
+				)}
+				table={{ columns, onPress: open }}
+			/>
+		</Screen>
+	);
 }

@@ -6,7 +6,8 @@ import { PurchasesScreen } from "./PurchasesScreen";
 export type PurchasesParams = {
 	Purchases: undefined;
 	Purchase: { purchaseId: string };
-	PurchaseForm: undefined;
+	/** `copyOf` starts from the lines of an earlier purchase. */
+	PurchaseForm: { copyOf?: string } | undefined;
 };
 
 export const purchasesScreens: ScreenTable<PurchasesParams> = {

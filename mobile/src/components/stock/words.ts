@@ -1,0 +1,23 @@
+import type { CatalogItem } from "@pos/core/api/products";
+import { addDays, formatDateTime, formatTime } from "@pos/core/calendar";
+import { formatQuantity } from "@pos/core/format";
+import { quantityWithUnit } from "@pos/core/inquiries/news";
+import { type Instant, shopDay } from "@pos/core/time";
+import { currentLanguage, i18n } from "@/lib/i18n";
+
+export const withUnit = (qty: number, of: Pick<CatalogItem, "unit" | "unitLabel">): string =>
+	quantityWithUnit(qty, of, currentLanguage());
+
+export const withSign = (qty: number): string => (qty > 0 ? "+" : "") + formatQuantity(qty).replace("-", "−");
+
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+	parts.filter(Boolean).join(" · ");
+
+/** `hoy 10:42`, `ayer 16:05`, or the date. */
+export function recentMoment(instant: Instant): string {
+	const today = shopDay(Date.now());
+	const time = formatTime(instant);
+	if (shopDay(instant) === today) return i18n.t("inventory:movements.today", { time });
+	if (shopDay(instant) === addDays(today, -1)) return i18n.t("inventory:movements.yesterday", { time });
+	return formatDateTime(instant);
+}
