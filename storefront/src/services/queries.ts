@@ -7,7 +7,9 @@ import { type Filter, usePlace } from "../lib/navigation";
 import { callShop, ShopRefusal } from "./api";
 
 const PAGE_SIZE = "24";
-const REQUEST_POLL_MS = 3000;
+
+/** Quick while the customer is likely to be watching, slow for a page that was left open. */
+const pollMs = (pollsSoFar: number): number => (pollsSoFar < 40 ? 3000 : 20_000);
 
 export const seed = JSON.parse(document.getElementById("seed")?.textContent ?? "{}") as StorefrontSeed;
 
@@ -50,7 +52,8 @@ export const requestQuery = (token: string) =>
 	queryOptions({
 		queryKey: ["request", token],
 		queryFn: () => callShop<CustomerRequest>(`/storefront/requests/${token}`),
-		refetchInterval: ({ state }) => (state.data && isServable(state.data.status) ? REQUEST_POLL_MS : false),
+		refetchInterval: ({ state }) =>
+			state.data && isServable(state.data.status) ? pollMs(state.dataUpdateCount) : false,
 	});
 
 if (seed.products)
