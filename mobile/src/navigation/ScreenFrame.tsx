@@ -25,7 +25,7 @@ export function ScreenFrame({ name, children }: PropsWithChildren<{ name: Screen
 		);
 	}
 	return (
-		<Row align="stretch" gap="none" grow>
+		<Row align="stretch" gap="none" grow testID={`screen-${name}`}>
 			{hasMenu && <SettingsMenu current={name} />}
 			<BottomInset off={!wide && name !== SETUP_SCREEN}>
 				<ErrorBoundary>{children}</ErrorBoundary>

@@ -7,7 +7,6 @@ import {
 	type ParamListBase,
 	type PartialState,
 } from "@react-navigation/native";
-import { page } from "@/devices/page";
 import { screens } from "./registry";
 import { tabName } from "./tabs";
 import type { ScreenName } from "./types";
@@ -29,10 +28,11 @@ export function stateShowing(name: ScreenName, params?: object): PartialState<Na
 }
 
 export const linking: LinkingOptions<ParamListBase> = {
-	enabled: page.origin !== null,
-	prefixes: [],
+	// On a phone, `hardwarepos://app/sale` opens what `/app/sale` does in a browser.
+	prefixes: ["hardwarepos://"],
+	filter: (url) => url.startsWith(`hardwarepos:/${BASE_PATH}`),
 	getStateFromPath(path) {
-		const route = getStateFromPath(path.slice(BASE_PATH.length) || "/", flat)?.routes[0];
+		const route = getStateFromPath(path.replace(/^\/?app/, "") || "/", flat)?.routes[0];
 		return route ? stateShowing(route.name as ScreenName, route.params) : stateShowing("Welcome");
 	},
 	getPathFromState(state) {
