@@ -1,11 +1,11 @@
 import { fillPath } from "@pos/core/api/route";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import axios from "axios";
-import { renderApp, shopForFile, sizes } from "./support/renderApp";
 import { queryClient } from "@/lib/queryClient";
-import { screens } from "@/navigation/registry";
 import { modules, settingsSections } from "@/navigation/modules";
+import { screens } from "@/navigation/registry";
 import { useSettings } from "@/store/settings";
+import { renderApp, shopForFile, sizes } from "./support/renderApp";
 
 const shop = shopForFile();
 const patience = { timeout: 30_000 };
@@ -30,7 +30,11 @@ const looseText = (node) =>
 describe.each(Object.keys(sizes))("on a %s", (size) => {
 	test.each(Object.entries(screens))("%s shows the shop's data", async (name, { path }) => {
 		renderApp(shop, { path: fillPath(path, shop.ids), size: sizes[size] });
-		await screen.findByTestId(name === "Settings" && size === "tablet" ? "screen-CompanySettings" : `screen-${name}`, {}, patience);
+		await screen.findByTestId(
+			name === "Settings" && size === "tablet" ? "screen-CompanySettings" : `screen-${name}`,
+			{},
+			patience,
+		);
 		await waitFor(() => expect(queryClient.isFetching()).toBe(0), patience);
 		expect(screen.queryByText(/Esta pantalla falló|No se pudo cargar/)).toBeNull();
 		expect(looseText({ type: "root", children: [screen.toJSON()].flat() })).toEqual([]);
@@ -51,11 +55,15 @@ test("a new phone takes its server from a link only once the user agrees, then s
 	await screen.findByDisplayValue(shop.url);
 
 	fireEvent.changeText(screen.getByLabelText("Correo electrónico"), shop.owner.user.email);
-	const mails = async () => (await axios.get(`${shop.sandboxUrl}/mail?to=${shop.owner.user.email}`)).data.items;
+	const mails = async () =>
+		(await axios.get(`${shop.sandboxUrl}/mail?to=${shop.owner.user.email}`)).data.items;
 	const before = (await mails()).length;
 	fireEvent.press(screen.getByRole("button", { name: "Enviar código" }));
 	await waitFor(async () => expect(await mails()).toHaveLength(before + 1), patience);
-	fireEvent.changeText(await screen.findByLabelText("Código de 6 dígitos", {}, patience), /\b\d{6}\b/.exec((await mails())[0].text)[0]);
+	fireEvent.changeText(
+		await screen.findByLabelText("Código de 6 dígitos", {}, patience),
+		/\b\d{6}\b/.exec((await mails())[0].text)[0],
+	);
 	fireEvent.press(screen.getByRole("button", { name: "Ingresar" }));
 	expect(await screen.findByRole("tab", { name: "Vender" }, patience)).toBeOnTheScreen();
 });

@@ -7,4 +7,8 @@ export interface Touch {
 	AboveKeyboard: ComponentType<PropsWithChildren>;
 	/** Scrolls, and keeps the focused field clear of the keyboard. */
 	FormScroll: ComponentType<PropsWithChildren>;
+	/** A sheet's head, which a swipe down closes. */
+	SheetHandle: ComponentType<PropsWithChildren<{ onSwipeDown: () => void }>>;
+	/** Drops in from above when it appears. */
+	DropIn: ComponentType<PropsWithChildren>;
 }

@@ -5,6 +5,8 @@ import type { Touch } from "./touch.types";
 export const touch: Touch = {
 	Root: Fragment,
 	AboveKeyboard: Fragment,
+	SheetHandle: ({ children }) => children,
+	DropIn: Fragment,
 	FormScroll: ({ children }) => (
 		<ScrollView contentContainerStyle={{ flexGrow: 1 }} keyboardShouldPersistTaps="handled">
 			{children}

@@ -4,7 +4,10 @@ import "@/tokens/theme";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
-jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock(
+	"react-native-safe-area-context",
+	() => require("react-native-safe-area-context/jest/mock").default,
+);
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 jest.mock("react-native-passkeys", () => ({ isSupported: () => true, create: jest.fn(), get: jest.fn() }));
@@ -67,7 +70,11 @@ jest.mock("expo/fetch", () => ({
 		new Promise((resolve, reject) => {
 			require("node:http")
 				.get(url, { headers, signal }, (reply) =>
-					resolve({ ok: reply.statusCode < 300, status: reply.statusCode, body: require("node:stream").Readable.toWeb(reply) }),
+					resolve({
+						ok: reply.statusCode < 300,
+						status: reply.statusCode,
+						body: require("node:stream").Readable.toWeb(reply),
+					}),
 				)
 				.on("error", reject);
 		}),

@@ -33,7 +33,10 @@ export function shopForFile() {
 
 /** The whole app, opened by a link to `path` as the owner, or with `shop` null as on a new phone. */
 export function renderApp(shop, { path = "", link = `hardwarepos://app/${path}`, size = sizes.phone } = {}) {
-	Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 }, screen: { ...size, scale: 2, fontScale: 1 } });
+	Dimensions.set({
+		window: { ...size, scale: 2, fontScale: 1 },
+		screen: { ...size, scale: 2, fontScale: 1 },
+	});
 	jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
 	useSettings.setState({ serverUrl: shop?.url ?? "" });
 	if (shop) startSession(shop.owner);

@@ -12,11 +12,12 @@ const purchase = await shop.owner.post("/purchases", {
 	lines: [{ productId: product.id, qty: 5, unitCost: 600 }],
 });
 await shop.anonymous.post("/stock-inquiries", { productId: product.id, contact: "cliente@example.com" });
+const [inquiry] = (await shop.owner.get("/stock-inquiries")).items;
 
 process.send!({
 	url: shop.url,
 	sandboxUrl: shop.standIns.url,
 	owner: { token: shop.owner.token, user: shop.owner.user },
-	ids: { productId: product.id, documentId: sale.id, purchaseId: purchase.id, contactId: supplier.id },
+	ids: { productId: product.id, documentId: sale.id, purchaseId: purchase.id, inquiryId: inquiry.id },
 });
 process.on("disconnect", () => shop.close().finally(() => process.exit()));

@@ -49,12 +49,14 @@ export function DialogBox({
 					<View
 						style={[styles.box(widths[size]), wide ? styles.centred : styles.sheet, !scroll && styles.tall]}
 					>
-						<Row style={styles.head}>
-							<Text aria-level={2} grow role="heading" variant="heading">
-								{title}
-							</Text>
-							<IconButton icon={X} label={t("close")} onPress={onClose} />
-						</Row>
+						<touch.SheetHandle onSwipeDown={onClose}>
+							<Row style={styles.head}>
+								<Text aria-level={2} grow role="heading" variant="heading">
+									{title}
+								</Text>
+								<IconButton icon={X} label={t("close")} onPress={onClose} />
+							</Row>
+						</touch.SheetHandle>
 						{scroll ? (
 							<ScrollView keyboardShouldPersistTaps="handled">
 								<Stack gap="md" style={styles.part}>

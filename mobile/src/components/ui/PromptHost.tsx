@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { touch } from "@/devices/touch";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { DialogBox } from "./DialogBox";
@@ -32,8 +33,12 @@ export function PromptHost({ layer }: { layer?: string }): ReactNode {
 		<>
 			{notice && (
 				<View pointerEvents="none" style={styles.noticeLane}>
-					<View style={styles.notice}>
-						<Banner {...notice} />
+					<View style={styles.noticeWidth}>
+						<touch.DropIn>
+							<View style={styles.notice}>
+								<Banner {...notice} />
+							</View>
+						</touch.DropIn>
 					</View>
 				</View>
 			)}
@@ -74,9 +79,8 @@ const styles = StyleSheet.create((theme, runtime) => ({
 		right: theme.space.md,
 		alignItems: "center",
 	},
+	noticeWidth: { width: "100%", maxWidth: 440 },
 	notice: {
-		width: "100%",
-		maxWidth: 440,
 		borderRadius: theme.radii.card,
 		boxShadow: "0 4px 16px rgba(10, 10, 10, 0.25)",
 	},
