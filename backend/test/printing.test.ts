@@ -99,6 +99,7 @@ it("a slip's link says not yet, then gives the official document and its files, 
 	await shop.owner.post(`/documents/${id}/resend`);
 	await shop.reaches(ticket);
 	const page = await visit();
+	expect(page.text).not.toContain(shop.owner.user.email);
 	expect(page.headers.get("cache-control")).toBe("no-store");
 	for (const shown of [
 		"Aceptado por Hacienda",

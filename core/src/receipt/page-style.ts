@@ -30,14 +30,14 @@ export const sheetStyle = `${shared}
 @page{size:A4;margin:14mm}
 body{color:${colors.text};font-size:9pt;line-height:1.4;print-color-adjust:exact;-webkit-print-color-adjust:exact}
 header{display:flex;flex-wrap:wrap;justify-content:space-between;gap:1.5em;padding-bottom:1.2em;border-bottom:2px solid ${colors.brand}}
-header>div{flex:1 1 16em}
+header>div:first-child{flex:1 1 14em}
 header img{display:block;max-width:55mm;max-height:22mm;margin-bottom:.8em}
 h1{font-size:1.8em;line-height:1.2;color:${colors.brand};margin-bottom:.3em}
 h2{font-size:.9em;text-transform:uppercase;letter-spacing:.04em;color:${colors.brand};margin-bottom:.3em}
 .shop{font-size:1.45em;font-weight:700}
 .identity{text-align:right}
 .identity dd{font-weight:600;margin-bottom:.3em}
-.identity dd~dd{font-size:.8em}
+.identity dd~dd{font-size:.85em}
 dt,small,.muted{color:${colors.textMuted}}
 small{display:block;font-size:.85em;font-weight:400}
 .notice{margin-top:.8em;padding:.5em .9em;border-radius:6px;background:${tones.warning.fill};color:${tones.warning.text}}

@@ -34,7 +34,8 @@ function saleFacts(document: Document, say: Say): Fact[] {
 		[say("dueOn"), days ? formatDay(addDays(shopDay(createdAt), days)) : null],
 		[say("currency"), document.currency],
 		[say("exchangeRate"), document.currency !== "CRC" && formatMoney(document.exchangeRate, "CRC")],
-		[say("servedBy"), document.userName],
+		// Staff with no name go by the address that they sign in with, which is not for customers.
+		[say("servedBy"), !document.userName.includes("@") && document.userName],
 	);
 }
 

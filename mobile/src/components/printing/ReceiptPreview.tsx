@@ -73,7 +73,7 @@ function Sheet({ receipt, logo }: { receipt: Receipt; logo: ReactNode }): ReactN
 					<Text align="right" color="brand" variant="subheading">
 						{receipt.title}
 					</Text>
-					<Text align="right" color="muted" variant="caption">
+					<Text align="right" color="muted" numberOfLines={1} variant="caption">
 						{receipt.number.value}
 					</Text>
 				</Stack>

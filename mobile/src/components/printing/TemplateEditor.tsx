@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
+	Banner,
 	Button,
 	confirm,
 	Form,
@@ -147,13 +148,16 @@ export function TemplateEditor({ template, onDone }: TemplateEditorProps): React
 					name="footer"
 				/>
 				<FormCheckbox form={form} hint={useLogoHint()} label={t("templates.showLogo")} name="showLogo" />
-				<FormCheckbox
-					disabled={template?.isDefault}
-					form={form}
-					hint={t("templates.defaultHint")}
-					label={t("templates.default")}
-					name="isDefault"
-				/>
+				{template?.isDefault ? (
+					<Banner message={t("templates.defaultHint")} title={t("templates.default")} tone="neutral" />
+				) : (
+					<FormCheckbox
+						form={form}
+						hint={t("templates.defaultHint")}
+						label={t("templates.default")}
+						name="isDefault"
+					/>
+				)}
 			</Form>
 			{!wide && preview}
 		</Screen>
