@@ -1,6 +1,7 @@
+import { sampleDocument } from "../src/receipt/sample";
 import { priceBasket } from "../src/selling/pricing";
 
-export const issuer = {
+const issuer = {
 	legalName: "Ferretería El Ñandú Sociedad Anónima",
 	idType: "legal",
 	idNumber: "3101999999",
@@ -32,34 +33,13 @@ export const basketLine = (name, price, more = {}) => ({
 export function documentOf(lines, changes = {}) {
 	const priced = priceBasket({ lines, exemption: changes.exemption });
 	return {
+		...sampleDocument({ ...issuer, branch: "001", terminal: "00001" }, "2027-01-06T00:30:00Z"),
 		...priced,
 		id: "0b0e7c1e-5f0a-4c56-9d59-6f1f6f0c2a11",
-		type: "ticket",
-		env: "production",
 		consecutive: "00100001040000000042",
 		key: "50605012700310199999900100001040000000042112345678",
-		issuer,
-		customerId: null,
-		customer: null,
-		exemption: null,
-		userId: "u",
 		userName: "María Solís",
-		approvedBy: null,
-		currency: "CRC",
-		exchangeRate: 1,
-		paymentMethod: "card",
 		payments: [{ method: "card", amount: priced.total }],
-		creditDays: null,
-		cashTendered: null,
-		change: null,
-		refDocId: null,
-		reference: null,
-		status: "accepted",
-		authorityMessage: null,
-		resolution: null,
-		offline: false,
-		createdAt: "2027-01-06T00:30:00.000Z",
-		validUntil: null,
 		...changes,
 	};
 }

@@ -20,7 +20,7 @@ const sampleItem = (name: string, internalCode: string, price: number): Sellable
 	packs: [],
 });
 
-function sampleDocument(company: Company, now: Instant): Document {
+export function sampleDocument(company: Company, now: Instant): Document {
 	const priced = priceBasket({
 		lines: [
 			{ item: sampleItem('Codo para cañería ½"', "COD-12", 350), qty: 4 },
