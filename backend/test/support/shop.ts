@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { startSandbox } from "@pos/sandbox/sandbox";
 import pg from "pg";
+import { openDatabase } from "../../src/db/database";
+import { unpackXml } from "../../src/documents/store";
 import { createLog } from "../../src/log";
 import { startServer } from "../../src/server";
 import { createClient, until } from "./client";
@@ -33,6 +35,18 @@ export async function createDatabase(postgresUrl: string) {
 	await admin.query(`create database ${name}`);
 	await admin.end();
 	return postgresUrl.replace(/\w+$/, name);
+}
+
+/** Leaves every signed file where CI's outside check finds it. */
+async function saveIssuedXml(settings, dir: string) {
+	const database = await openDatabase(settings);
+	const rows = await database.read
+		.selectFrom("documentBodies")
+		.select("xml")
+		.where("xml", "is not", null)
+		.execute();
+	for (const { xml } of rows) writeFileSync(join(dir, `${randomUUID()}.xml`), unpackXml(xml));
+	await database.close();
 }
 
 /** Real time, shifted. `set` and `advance` move it for the server and the sandbox alike. */
@@ -171,6 +185,7 @@ export async function openShop({
 			return siblings.at(-1);
 		},
 		async close() {
+			if (process.env.ISSUED_XML_DIR) await saveIssuedXml(settings, process.env.ISSUED_XML_DIR);
 			await Promise.all([shop.server, ...siblings].map((server) => server.close()));
 			await standIns.close();
 			rmSync(dataDir, { recursive: true, force: true });

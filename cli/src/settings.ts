@@ -1,0 +1,89 @@
+import { readFileSync } from "node:fs";
+import { join, resolve } from "node:path";
+import { fileURLToPath } from "node:url";
+import type { Config } from "@pos/backend/config";
+import { createLog } from "@pos/backend/log";
+import { z } from "zod";
+import { Problem } from "./problem";
+
+const port = z.coerce
+	.number("must be a port number")
+	.int("must be a port number")
+	.min(0, "must be 0 to 65535")
+	.max(65_535, "must be 0 to 65535");
+
+const address = (protocol: RegExp, example: string): z.ZodType<string> =>
+	z.url({ protocol, error: `must look like ${example}` });
+
+const file = z.string().transform((path, context) => {
+	try {
+		return readFileSync(path);
+	} catch {
+		context.addIssue(`names a file that cannot be read: ${path}`);
+		return z.NEVER;
+	}
+});
+
+const environment = z
+	.object({
+		PORT: port.default(4000),
+		HOST: z.string().default("127.0.0.1"),
+		SANDBOX_PORT: port.optional(),
+		DATA_DIR: z.string().default("data"),
+		BACKUP_DIR: z.string().optional(),
+		DATABASE_URL: z
+			.string()
+			.regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/name")
+			.optional(),
+		SECRET_KEY: z
+			.string()
+			.regex(/^[0-9a-f]{64}$/i, "must be 64 hexadecimal digits")
+			.optional(),
+		TLS_CERT: file.optional(),
+		TLS_KEY: file.optional(),
+		TRUST_PROXY: z.string().optional(),
+		SMTP_URL: address(/^smtps?$/, "smtps://user:password@host:465").optional(),
+		PUBLIC_URL: address(/^https?$/, "https://pos.example.com").optional(),
+		LOG_LEVEL: z
+			.enum(["error", "warn", "info", "debug"], "must be error, warn, info or debug")
+			.default("warn"),
+	})
+	.refine((env) => !env.TLS_CERT === !env.TLS_KEY, {
+		path: ["TLS_CERT"],
+		error: "and TLS_KEY must be set together",
+	});
+
+export type Settings = Omit<Config, "sandbox"> & { sandboxPort: number };
+
+// The source and its build lie equally deep, so this holds for both.
+const built = (workspace: string): string =>
+	fileURLToPath(new URL(`../../${workspace}/dist`, import.meta.url));
+
+export function readSettings(variables: NodeJS.ProcessEnv): Settings {
+	const parsed = environment.safeParse(
+		Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
+	);
+	if (!parsed.success)
+		throw new Problem(
+			parsed.error.issues.map((issue) => `${issue.path.join()} ${issue.message}.`).join("\n"),
+		);
+	const env = parsed.data;
+	return {
+		host: env.HOST,
+		port: env.PORT,
+		sandboxPort: env.SANDBOX_PORT ?? (env.PORT && env.PORT + 1) % 65_536,
+		dataDir: resolve(env.DATA_DIR),
+		backupDir: resolve(env.BACKUP_DIR ?? join(env.DATA_DIR, "backups")),
+		databaseUrl: env.DATABASE_URL,
+		secretKey: env.SECRET_KEY ? Buffer.from(env.SECRET_KEY, "hex") : undefined,
+		tls: env.TLS_CERT && env.TLS_KEY && { cert: env.TLS_CERT, key: env.TLS_KEY },
+		trustProxy: env.TRUST_PROXY,
+		smtpUrl: env.SMTP_URL,
+		publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ""),
+		appDir: built("mobile"),
+		storefrontDir: built("storefront"),
+		clock: { now: Date.now },
+		log: createLog(env.LOG_LEVEL),
+		tellOperator: console.log,
+	};
+}
