@@ -88,14 +88,15 @@ test.describe("a shop that is set up", () => {
 		await expect(page).toHaveURL(/\/app\/settings\/company$/);
 		await field(page, "Nombre comercial (opcional)").fill("La Tuerca");
 		await button(page, "Volver").click();
-		await button(page, "Seguir editando").click();
+		await expect(page.getByRole("dialog", { name: "¿Descartar los cambios?" })).toBeVisible();
+		await page.keyboard.press("Escape");
 
 		await page.route("**/company", (route) => route.abort(), { times: 1 });
 		await button(page, "Guardar").click();
 		await expect(page.getByRole("alert")).toContainText("El servidor no responde");
 		await button(page, /Redondeo del efectivo/).click();
 		await expectAccessible(page);
-		await page.getByRole("radio", { name: "A ₡25" }).click();
+		await page.getByRole("radio", { name: "A ₡25" }).press("Space");
 		await button(page, "Guardar").click();
 		await expect(shown(page, "Cambios guardados")).toBeVisible();
 		expect(await shop.owner.get("/company")).toMatchObject({ tradeName: "La Tuerca", cashRounding: 25 });

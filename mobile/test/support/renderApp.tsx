@@ -1,7 +1,7 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
-import { render } from "@testing-library/react-native";
+import { configure, render } from "@testing-library/react-native";
 import axios from "axios";
 import { Dimensions, Linking } from "react-native";
 import { App } from "@/App";
@@ -10,6 +10,8 @@ import { endSession, startSession } from "@/store/session";
 import { useSettings } from "@/store/settings";
 
 axios.defaults.proxy = false;
+// A first render also compiles the modules that it needs.
+configure({ asyncUtilTimeout: 30_000 });
 
 export const sizes = { phone: { width: 390, height: 844 }, tablet: { width: 1280, height: 800 } };
 

@@ -1,4 +1,11 @@
-import { createContext, type PropsWithChildren, type ReactNode, use, useLayoutEffect } from "react";
+import {
+	type ComponentType,
+	createContext,
+	type PropsWithChildren,
+	type ReactNode,
+	use,
+	useLayoutEffect,
+} from "react";
 import { type FieldValues, type Path, useController, useFormState } from "react-hook-form";
 import { Banner } from "./Banner";
 import { Segmented } from "./Choices";
@@ -7,8 +14,8 @@ import { Field } from "./Field";
 import type { ZodForm } from "./formHooks";
 import { FrameContext } from "./frame";
 import { Stack } from "./Layout";
-import { MaskedField, type MaskedFieldProps } from "./MaskedField";
-import { NumberField, type NumberFieldProps } from "./NumberField";
+import { MaskedField } from "./MaskedField";
+import { NumberField } from "./NumberField";
 import { Select, type SelectProps } from "./Select";
 import { TextField, type TextFieldProps } from "./TextField";
 import { Checkbox, type ToggleProps } from "./Toggles";
@@ -90,47 +97,27 @@ function useBinding<Value, Input extends FieldValues, Output>(
 	];
 }
 
-export function FormText<Input extends FieldValues, Output>({
-	form,
-	name,
-	onChange,
-	...props
-}: Bound<TextFieldProps, Input, Output>): ReactNode {
-	const [bound, input] = useBinding<string, Input, Output>({ form, name, onChange }, "");
-	return (
-		<TextField {...input} {...(props.multiline && { onSubmitEditing: undefined })} {...props} {...bound} />
-	);
+type BoundField<Props> = <Input extends FieldValues, Output>(props: Bound<Props, Input, Output>) => ReactNode;
+
+/** The form's version of a field that is typed into. */
+function bindField<Props extends { multiline?: boolean }>(
+	Control: ComponentType<Props>,
+	empty: "" | null,
+): BoundField<Props> {
+	return function FormField({ form, name, onChange, ...rest }) {
+		const [bound, input] = useBinding<unknown, FieldValues, unknown>(
+			{ form, name, onChange } as never,
+			empty,
+		);
+		const props = { ...input, ...rest, ...bound } as unknown as Props;
+		return <Control {...props} {...(props.multiline && { onSubmitEditing: undefined })} />;
+	};
 }
 
-export function FormMasked<Input extends FieldValues, Output>({
-	form,
-	name,
-	onChange,
-	...props
-}: Bound<MaskedFieldProps, Input, Output>): ReactNode {
-	const [bound, input] = useBinding<string, Input, Output>({ form, name, onChange }, "");
-	return <MaskedField {...input} {...props} {...bound} />;
-}
-
-export function FormDate<Input extends FieldValues, Output>({
-	form,
-	name,
-	onChange,
-	...props
-}: Bound<TextFieldProps, Input, Output>): ReactNode {
-	const [bound, input] = useBinding<string, Input, Output>({ form, name, onChange }, "");
-	return <DateField {...input} {...props} {...bound} />;
-}
-
-export function FormNumber<Input extends FieldValues, Output>({
-	form,
-	name,
-	onChange,
-	...props
-}: Bound<NumberFieldProps, Input, Output>): ReactNode {
-	const [bound, input] = useBinding<number | null, Input, Output>({ form, name, onChange }, null);
-	return <NumberField {...input} {...props} {...bound} />;
-}
+export const FormText = bindField(TextField, "");
+export const FormMasked = bindField(MaskedField, "");
+export const FormDate = bindField(DateField, "");
+export const FormNumber = bindField(NumberField, null);
 
 type BoundChoice<Value, Input extends FieldValues, Output> = Omit<
 	SelectProps<Value>,

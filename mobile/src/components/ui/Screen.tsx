@@ -175,7 +175,7 @@ const styles = StyleSheet.create((theme) => ({
 	}),
 	content: { flexGrow: 1 },
 	footer: { paddingTop: theme.space.xs },
-	heading: { flexGrow: 1, flexShrink: 1, flexBasis: 200, minHeight: theme.sizes.control },
+	heading: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minHeight: theme.sizes.control },
 	titles: { flexShrink: 1 },
 	back: { marginLeft: -theme.space.sm },
 	panel: {
