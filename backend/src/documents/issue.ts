@@ -11,6 +11,7 @@ import type { Db, Tx } from "../db/database";
 import { completeHold } from "../inquiries/holds";
 import { usdRate } from "../lookups/rate";
 import { findUser } from "../staff/users";
+import { addToDailySums } from "../stats/daily-sums";
 import type { Order } from "./draft";
 import { draftNote } from "./draft-note";
 import { draftSale } from "./draft-sale";
@@ -87,6 +88,7 @@ export async function issueDocument(
 		if (request.holdId && !isNote(request)) await completeHold(tx, request.holdId, content.id);
 		if (content.refDocId && !isNote(request)) await resolveDocument(tx, content.refDocId, "converted");
 		warnings.push(...(await moveGoods(tx, content)));
+		await addToDailySums(tx, company, draft, 1);
 	}
 	return { ...(await recordDocument(context, tx, company, draft)), warnings };
 }

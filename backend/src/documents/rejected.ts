@@ -11,6 +11,7 @@ import { readCompany } from "../company/company";
 import type { Context } from "../context";
 import type { Db, Tx } from "../db/database";
 import { found } from "../http/errors";
+import { addToDailySums } from "../stats/daily-sums";
 import { forRefundLimit, readBalance } from "./adjustments";
 import type { Draft } from "./draft";
 import { referenceTo } from "./draft-note";
@@ -114,6 +115,9 @@ export async function cancelDocument(tx: Tx, id: string, user: User): Promise<Do
 		);
 	}
 	await reverseGoods(tx, document, user.id);
+	// A reissue was never counted: the money is on the day of the first document in its chain.
+	const counted = found(await findRecord(tx.db, record.rootId));
+	await addToDailySums(tx, company, { content: counted.document, usdToCrc: counted.usdToCrc }, -1);
 	await resolveDocument(tx, id, "cancelled");
 	return { ...document, resolution: "cancelled" };
 }

@@ -10,12 +10,14 @@ const explainPort =
 		if (error.code === "EADDRINUSE")
 			throw new Problem(`Port ${port} is taken. Stop what uses it, or set ${setting} to another.`);
 		if (error.syscall === "listen")
-			throw new Problem(`Cannot listen as HOST and ${setting} ask: ${error.message}`);
+			throw new Problem(`Cannot listen there. Check HOST and ${setting}: ${error.message}`);
 		throw error;
 	};
 
 export async function serve({ sandboxPort, ...settings }: Settings): Promise<void> {
-	const sandbox = await startSandboxThread(sandboxPort).catch(explainPort("SANDBOX_PORT", sandboxPort));
+	const sandbox = await startSandboxThread(sandboxPort).catch(
+		explainPort("PORT or SANDBOX_PORT", sandboxPort),
+	);
 	const server = await startServer({ ...settings, sandbox }).catch(explainPort("PORT", settings.port));
 
 	async function closeSandboxIfLive(): Promise<boolean> {
