@@ -54,20 +54,23 @@ async function printReceipt(
 	return sendInTurn(printer, encodeSlip(receipt, { paper, logo: logo?.raster ?? null, openDrawer }));
 }
 
-/** A provisional slip and the official document that follows it are each an original. */
-const printed = new Set<string>();
-const printKey = ({ id, consecutive }: Document): string => `${id} ${consecutive}`;
+/** The number that each document was last printed with: a provisional slip and its official document are each an original. */
+const printedAs = new Map<string, string>();
 
-/** Only an original opens the drawer. Printing it a second time makes a copy. */
+/** Only the first print of a new sale opens the drawer. Printing it again makes a copy. */
 export async function printDocument(
 	document: Document,
 	target: PrintTarget,
 	{ publicUrl, copy }: { publicUrl: string | null; copy: boolean },
 ): Promise<void> {
-	const isCopy = document.type !== "quote" && (copy || printed.has(printKey(document)));
+	const isCopy = document.type !== "quote" && (copy || printedAs.get(document.id) === document.consecutive);
 	const receipt = layOutReceipt(document, { template: target.design, publicUrl, copy: isCopy });
-	await printReceipt(receipt, target, !isCopy && document.payments.some(({ method }) => method === "cash"));
-	printed.add(printKey(document));
+	await printReceipt(
+		receipt,
+		target,
+		!copy && !printedAs.has(document.id) && document.payments.some(({ method }) => method === "cash"),
+	);
+	printedAs.set(document.id, document.consecutive);
 }
 
 export const exampleReceipt = (company: CompanyReply, design: PaperDesign): Receipt =>
