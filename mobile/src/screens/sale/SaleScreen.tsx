@@ -1,8 +1,72 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/ui";
+import { StyleSheet } from "react-native-unistyles";
+import { Order } from "@/components/order/Order";
+import { OrderActions } from "@/components/order/OrderActions";
+import { SuccessView } from "@/components/payment/SuccessView";
+import { CartBar } from "@/components/sale/CartBar";
+import { CatalogPane } from "@/components/sale/CatalogPane";
+import { TillDialogs } from "@/components/sale/TillDialogs";
+import { charge } from "@/components/sale/tillActions";
+import { useEnterKey } from "@/components/sale/useEnterKey";
+import { useSale } from "@/components/sale/useSale";
+import { useTillScanner } from "@/components/sale/useTillScanner";
+import { Row, Screen, SidePanel, Text, useWide } from "@/components/ui";
+import type { ScreenProps } from "@/navigation/types";
+import { dismissFinished, useTill } from "@/store/till";
+import { useInterruptedSale } from "./useInterruptedSale";
+import { useSaleParams } from "./useSaleParams";
 
-export function SaleScreen(): ReactNode {
-	const { t } = useTranslation();
-	return <Screen title={t("screens.Sale")} />;
+export function SaleScreen(props: ScreenProps<"Sale">): ReactNode {
+	const { t } = useTranslation("sale");
+	const wide = useWide();
+	const sale = useSale();
+	const finished = useTill((till) => till.finished);
+
+	function showOrder(): void {
+		if (!wide) props.navigation.navigate("Order");
+	}
+	function advance(): void {
+		if (finished) dismissFinished();
+		else if (!charge(sale)) showOrder();
+	}
+	useSaleParams(props, showOrder);
+	useInterruptedSale();
+	useTillScanner();
+	useEnterKey(advance, 0);
+
+	// The catalogue gets one lasting function, so that a change to the cart does not draw it again.
+	const latestAdvance = useRef(advance);
+	useLayoutEffect(() => {
+		latestAdvance.current = advance;
+	});
+	const onEnter = useCallback(() => latestAdvance.current(), []);
+
+	const success = finished && <SuccessView key={finished.document.id} sale={finished} />;
+	const panel = wide && (
+		<SidePanel scroll={false}>
+			{success || (
+				<>
+					<Row gap="none" style={styles.heading}>
+						<Text grow role="heading" variant="title">
+							{t(sale.cart.type === "quote" ? "order.quoteTitle" : "order.title")}
+						</Text>
+						<OrderActions />
+					</Row>
+					<Order sale={sale} />
+				</>
+			)}
+		</SidePanel>
+	);
+	return (
+		<Screen aside={panel} scroll={false}>
+			{(!wide && success) || <CatalogPane onEnter={onEnter} />}
+			{!wide && !finished && <CartBar onPress={showOrder} sale={sale} />}
+			<TillDialogs sale={sale} />
+		</Screen>
+	);
 }
+
+const styles = StyleSheet.create((theme) => ({
+	heading: { minHeight: theme.sizes.touch, marginTop: -theme.space.xs, marginBottom: -theme.space.xxs },
+}));
