@@ -1,5 +1,13 @@
-import { parentPort, workerData } from "node:worker_threads";
 import { startSandbox } from "@pos/sandbox/sandbox";
+import type { SandboxReport } from "./sandbox-process";
 
-const { url, haciendaUrl, smtpUrl, printerPort } = await startSandbox({ port: workerData });
-parentPort?.postMessage({ url, haciendaUrl, smtpUrl, printerPort });
+// However the server ends, even by a kill, its channel closes.
+process.once("disconnect", () => process.exit());
+
+const report = await startSandbox({ port: Number(process.argv[2]) }).then(
+	({ url, haciendaUrl, smtpUrl }): SandboxReport => ({ addresses: { url, haciendaUrl, smtpUrl } }),
+	({ message, code, syscall }: NodeJS.ErrnoException): SandboxReport => ({
+		failure: { message, code, syscall },
+	}),
+);
+process.send?.(report);

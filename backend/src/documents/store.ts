@@ -18,8 +18,9 @@ export interface DocumentRecord {
 	rootId: string;
 }
 
-// The fastest level already shrinks signed XML to a third.
-export const packXml = (xml: string): Buffer => deflateRawSync(xml, { level: 1 });
+// The fastest level already shrinks signed XML to a third, and small tables are quicker to set up.
+export const packXml = (xml: string): Buffer =>
+	deflateRawSync(xml, { level: 1, memLevel: 5, windowBits: 13 });
 export const unpackXml = (packed: Buffer): string => inflateRawSync(packed).toString();
 
 export const toSummary = ({ head, status, authorityMessage, resolution }: DocumentRow): DocumentSummary => ({

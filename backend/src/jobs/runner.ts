@@ -20,6 +20,8 @@ interface Lane {
 const LEASE_MS = 2 * MINUTE_MS;
 /** Under load, jobs are taken and finished in batches this far apart, so that they cost few disk syncs. */
 const ROUND_MS = 40;
+/** While new jobs come closer together than this, tills are waiting on sales, and rounds give way to them. */
+const RUSH_GAP_MS = 15;
 const IDLE_POLL_MS = 1000;
 const MAX_BACK_OFF_MS = 15 * MINUTE_MS;
 
@@ -32,6 +34,7 @@ export class JobRunner {
 	private readonly finished: ((tx: Tx) => Promise<void>)[] = [];
 	private looping: Promise<void> | undefined;
 	private woken = false;
+	private lastQueuedAt = 0;
 	private interrupt: (() => void) | undefined;
 
 	constructor(
@@ -40,7 +43,10 @@ export class JobRunner {
 		private readonly log: Logger,
 	) {
 		setMaxListeners(0, this.stopping.signal);
-		database.onSignal("jobs", () => this.wake());
+		database.onSignal("jobs", () => {
+			this.lastQueuedAt = performance.now();
+			this.wake();
+		});
 	}
 
 	handle<Payload>(job: Job<Payload>, handler: JobHandler<Payload>): void {
@@ -91,9 +97,15 @@ export class JobRunner {
 			} catch (error) {
 				this.log.error({ err: error }, "could not read the outbox");
 			}
-			await delay(ROUND_MS);
+			await this.giveWay();
 			if (!this.woken) await this.sleep(waitMs - ROUND_MS);
 		}
+	}
+
+	private async giveWay(): Promise<void> {
+		const latest = performance.now() + IDLE_POLL_MS;
+		do await delay(ROUND_MS);
+		while (performance.now() < Math.min(this.lastQueuedAt + RUSH_GAP_MS, latest));
 	}
 
 	private sleep(ms: number): Promise<void> {

@@ -5,11 +5,10 @@ import type { WorkerAnswer } from "./serve";
 const IDLE_MS = 15_000;
 
 /** Starts a `*.worker.ts` file. The build puts each beside the program as JavaScript; source needs a loader. */
-export function spawnWorker(file: URL, workerData?: unknown): Worker {
-	if (!import.meta.url.endsWith(".ts"))
-		return new Worker(new URL(file.href.replace(/\.ts$/, ".js")), { workerData });
+function spawnWorker(file: URL): Worker {
+	if (!import.meta.url.endsWith(".ts")) return new Worker(new URL(file.href.replace(/\.ts$/, ".js")));
 	const boot = `import("tsx/esm/api").then((tsx) => { tsx.register(); return import(${JSON.stringify(file.href)}); })`;
-	return new Worker(boot, { eval: true, workerData, execArgv: [] });
+	return new Worker(boot, { eval: true, execArgv: [] });
 }
 
 interface Thread {

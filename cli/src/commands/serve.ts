@@ -1,7 +1,7 @@
 import { currentCompany } from "@pos/backend/company/company";
 import { startServer } from "@pos/backend/server";
 import { Problem } from "../problem";
-import { startSandboxThread } from "../sandbox-thread";
+import { startSandboxProcess } from "../sandbox-process";
 import type { Settings } from "../settings";
 
 const explainPort =
@@ -15,14 +15,14 @@ const explainPort =
 	};
 
 export async function serve({ sandboxPort, ...settings }: Settings): Promise<void> {
-	const sandbox = await startSandboxThread(sandboxPort).catch(
+	const sandbox = await startSandboxProcess(sandboxPort).catch(
 		explainPort("PORT or SANDBOX_PORT", sandboxPort),
 	);
 	const server = await startServer({ ...settings, sandbox }).catch(explainPort("PORT", settings.port));
 
 	async function closeSandboxIfLive(): Promise<boolean> {
 		const isLive = (await currentCompany(server.context))?.env === "production";
-		if (isLive) await sandbox.close();
+		if (isLive) sandbox.close();
 		return isLive;
 	}
 	server.context.database.onSignal("company", closeSandboxIfLive);
