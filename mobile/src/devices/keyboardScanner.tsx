@@ -12,6 +12,8 @@ const REFOCUS_MS = 400;
 
 /** What was typed to turn one text into the other, wherever the caret was. */
 function inserted(before: string, after: string): string {
+	// A number field selects its text on focus, so the first key replaces all of it.
+	if (after.length === 1) return after;
 	let start = 0;
 	while (start < before.length && before[start] === after[start]) start++;
 	let kept = 0;
