@@ -18,16 +18,30 @@ function barsOf(code: string) {
 
 function filmBarcode() {
 	const [width, height, bars] = [640, 480, barsOf(BARCODE)];
-	const row = Buffer.from(Array.from({ length: width }, (_, x) => (bars[Math.floor((x - 130) / 4)] === "1" ? 16 : 235)));
+	const row = Buffer.from(
+		Array.from({ length: width }, (_, x) => (bars[Math.floor((x - 130) / 4)] === "1" ? 16 : 235)),
+	);
 	const header = Buffer.from(`YUV4MPEG2 W${width} H${height} F10:1 Ip A1:1 C420jpeg\nFRAME\n`);
 	mkdirSync(dirname(video), { recursive: true });
-	writeFileSync(video, Buffer.concat([header, ...Array(height).fill(row), Buffer.alloc((width * height) / 2, 128)]));
+	writeFileSync(
+		video,
+		Buffer.concat([header, ...Array(height).fill(row), Buffer.alloc((width * height) / 2, 128)]),
+	);
 }
 
-test.use({ launchOptions: launchOptions("--use-fake-device-for-media-stream", `--use-file-for-fake-video-capture=${video}`) });
+test.use({
+	launchOptions: launchOptions(
+		"--use-fake-device-for-media-stream",
+		`--use-file-for-fake-video-capture=${video}`,
+	),
+});
 test.beforeAll(filmBarcode);
 
-test("a denied camera falls back to typing, and an allowed one reads a barcode once with no server", async ({ shop, open, context }) => {
+test("a denied camera falls back to typing, and an allowed one reads a barcode once with no server", async ({
+	shop,
+	open,
+	context,
+}) => {
 	await shop.addProduct({ name: "Marcador de obra", barcode: BARCODE });
 	await shop.addProduct({ name: "Tornillo para techo", internalCode: "TOR-08" });
 	await context.grantPermissions([]);

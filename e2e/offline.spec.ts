@@ -11,7 +11,11 @@ const tee = { name: "Tee PVC lisa", internalCode: "PVC-111" };
 const pill = (page) => page.getByTestId("sync-pill").filter({ visible: true });
 const isStored = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
-test("a sale in one browser shows in another, which turns stale when cut off and then catches up", async ({ shop, open, newDevice }) => {
+test("a sale in one browser shows in another, which turns stale when cut off and then catches up", async ({
+	shop,
+	open,
+	newDevice,
+}) => {
 	await shop.addProduct({ ...tee, stock: 50 });
 	const till = await open("sale", { as: "cashier" });
 	const stockroom = await open("inventory", { as: "clerk", page: await newDevice() });
@@ -32,7 +36,10 @@ test("a sale in one browser shows in another, which turns stale when cut off and
 	await expect(shown(stockroom, /Sin conexión/)).toHaveCount(0);
 });
 
-test("20 offline sales outlive a reload and a sign-out, and are all accepted after the next sign-in", async ({ shop, open }) => {
+test("20 offline sales outlive a reload and a sign-out, and are all accepted after the next sign-in", async ({
+	shop,
+	open,
+}) => {
 	const product = await shop.addProduct({ ...tee, stock: 50 });
 	const page = await open("sale", { as: "cashier" });
 	await expect(pill(page)).toHaveText("En vivo");
@@ -49,10 +56,14 @@ test("20 offline sales outlive a reload and a sign-out, and are all accepted aft
 	}
 	await page.reload();
 	await expect(productCard(page, tee.name)).toContainText("30 unid.");
-	await expect(shown(page, /^Sin conexión · existencias de las \d\d:\d\d · 20 ventas por enviar$/)).toBeVisible();
+	await expect(
+		shown(page, /^Sin conexión · existencias de las \d\d:\d\d · 20 ventas por enviar$/),
+	).toBeVisible();
 
 	await button(page, "Salir").click();
-	await expect(page.getByRole("dialog")).toContainText(/para ingresar de nuevo se necesita.*Quedan 20 envíos/);
+	await expect(page.getByRole("dialog")).toContainText(
+		/para ingresar de nuevo se necesita.*Quedan 20 envíos/,
+	);
 	await button(page, "Salir de todos modos").click();
 	await shop.restart();
 	await page.context().setOffline(false);
@@ -60,13 +71,19 @@ test("20 offline sales outlive a reload and a sign-out, and are all accepted aft
 
 	await until(async () => (await shop.owner.get("/documents?status=accepted")).items.length === 20, 40_000);
 	expect((await shop.owner.get("/documents")).items).toHaveLength(20);
-	expect(await shop.owner.get(`/stock/${product.id}`)).toMatchObject({ quantityRemaining: 30, quantitySold: 20 });
+	expect(await shop.owner.get(`/stock/${product.id}`)).toMatchObject({
+		quantityRemaining: 30,
+		quantitySold: 20,
+	});
 	await tab(page, "Vender").click();
 	await expect(productCard(page, tee.name)).toContainText("30 unid.");
 	await expect(shown(page, /por enviar/)).toHaveCount(0);
 });
 
-test("case 13: a sale that the server cannot issue stays in view, and so does its refused email @phone", async ({ shop, open }) => {
+test("case 13: a sale that the server cannot issue stays in view, and so does its refused email @phone", async ({
+	shop,
+	open,
+}) => {
 	const doomed = await shop.addProduct({ name: "Llave de paso" });
 	await shop.addProduct(tee);
 	const page = await open("sale", { as: "cashier" });
@@ -84,7 +101,10 @@ test("case 13: a sale that the server cannot issue stays in view, and so does it
 	await expect(shown(page, /^2 envíos necesitan su atención$/)).toBeVisible();
 	await button(page, "Ver").click();
 	const items = page.getByTestId("queue-item").filter({ visible: true });
-	await expect(items).toHaveText([/Llave de paso.*Entregada a la persona dueña/, /ana@example.com.*Rechazado/]);
+	await expect(items).toHaveText([
+		/Llave de paso.*Entregada a la persona dueña/,
+		/ana@example.com.*Rechazado/,
+	]);
 	expect((await shop.owner.get("/documents")).items).toHaveLength(1);
 	await expectAccessible(page);
 
@@ -108,7 +128,8 @@ test("a second tab waits for the first to close", async ({ shop, open, context }
 test("a new release is used only once it is stored whole", async ({ shop, open }) => {
 	const appDir = mkdtempSync(join(tmpdir(), "pos-app-"));
 	cpSync(shop.settings.appDir, appDir, { recursive: true, filter: (file) => !/\.(gz|br)$/.test(file) });
-	const edit = (file, from, to) => writeFileSync(join(appDir, file), readFileSync(join(appDir, file), "utf8").replace(from, to));
+	const edit = (file, from, to) =>
+		writeFileSync(join(appDir, file), readFileSync(join(appDir, file), "utf8").replace(from, to));
 	shop.settings.appDir = appDir;
 	await shop.restart();
 	const page = await open("sale");
@@ -118,7 +139,8 @@ test("a new release is used only once it is stored whole", async ({ shop, open }
 	edit("sw.js", /RELEASE = "\w+";\nconst FILES = \[/, 'RELEASE = "2";\nconst FILES = ["missing.js",');
 	await page.evaluate(async () => {
 		const { installing } = await (await navigator.serviceWorker.ready).update();
-		while (installing && installing.state !== "redundant") await new Promise((next) => (installing.onstatechange = next));
+		while (installing && installing.state !== "redundant")
+			await new Promise((next) => (installing.onstatechange = next));
 	});
 	await page.reload();
 	await expect(pill(page)).toHaveText("En vivo");

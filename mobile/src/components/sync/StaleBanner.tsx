@@ -4,7 +4,7 @@ import type { TFunction } from "i18next";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner } from "@/components/ui";
+import { Banner, ProgressBar, useWide } from "@/components/ui";
 import { offlineApp } from "@/devices/offlineApp";
 import { useAppNavigation } from "@/navigation/types";
 import { useConnection, useSyncProgress } from "@/services/sync/connection";
@@ -37,12 +37,20 @@ export function StaleBanner(): ReactNode {
 	const { t: common } = useTranslation();
 	const navigation = useAppNavigation();
 	const { status, stale, asOf, retry } = useConnection();
-	const downloading = useSyncProgress() !== null;
+	const progress = useSyncProgress();
+	const wide = useWide();
 	const newRelease = useNewRelease();
 	const { items } = useQueue();
 	const unsent = queueCounts(t, items);
 
-	if (stale && !downloading) {
+	// A wide screen has room for the pill, which shows this.
+	if (progress !== null)
+		return (
+			!wide && (
+				<ProgressBar label={t("downloading", { percent: Math.floor(progress * 100) })} value={progress} />
+			)
+		);
+	if (stale) {
 		return (
 			<Banner
 				action={{ label: common("retry"), onPress: retry }}

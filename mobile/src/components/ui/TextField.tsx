@@ -5,6 +5,7 @@ import { type ReactNode, type Ref, useId, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useScanAwareField } from "@/devices/keyboardScanner";
 import { IconButton } from "./Button";
 import { Field, type FieldProps, fieldStyles } from "./Field";
 import { Icon, type IconShape } from "./Icon";
@@ -40,6 +41,11 @@ export function TextField({
 }: TextFieldProps): ReactNode {
 	const [focused, setFocused] = useState(false);
 	const noteId = useId();
+	const scanAware = useScanAwareField({
+		value: input.value,
+		onChangeText: onChange,
+		onSubmitEditing: input.onSubmitEditing,
+	});
 	return (
 		<Field error={error} hideLabel={hideLabel} hint={hint} label={label} noteId={noteId}>
 			<View style={[fieldStyles.box(focused, !!error), disabled && styles.disabled]}>
@@ -52,11 +58,11 @@ export function TextField({
 					placeholderTextColor={colors.textMuted}
 					readOnly={disabled}
 					{...input}
+					{...scanAware}
 					onBlur={(event) => {
 						setFocused(false);
 						input.onBlur?.(event);
 					}}
-					onChangeText={onChange}
 					onFocus={(event) => {
 						setFocused(true);
 						input.onFocus?.(event);
