@@ -23,7 +23,12 @@ test("check 2: a product saved from the form is found in each of the three modes
 	await field(page, "Nombre").fill("Tornillo gypsum 8x1");
 	await field(page, "Código interno").fill("mar-01");
 	await field(page, "Código de barras").fill("7441000000017");
-	await field(page, "Código CABYS").fill(CABYS);
+	await radio(page, "Exento").click();
+	await button(page, "Buscar CABYS").click();
+	await dialog(page)
+		.getByRole("button", { name: new RegExp(CABYS) })
+		.click();
+	await expect(radio(page, "13 %")).toBeChecked();
 	await field(page, "Precio con IVA").fill("1000");
 	await field(page, "Existencias iniciales").fill("10");
 	await test.step("case 4: a price typed with tax shows the other, and holds when the rate changes", async () => {
@@ -196,6 +201,40 @@ test("case 18: a purchase raises stock and cost, is reversed, and leaves the pro
 		button(dialog(page), "Exportar CSV").click(),
 	]);
 	expect(readFileSync(await download.path(), "utf8")).toContain("Del Valle;CEM-50;Cemento;20;");
+});
+
+test("an unknown barcode starts a product, whose packs and other barcodes are found too", async ({
+	shop,
+	open,
+}) => {
+	await shop.addProduct({ name: "Martillo", barcode: "7441000000017" });
+	const page = await open("inventory");
+	await expect(row(page, "Martillo")).toBeVisible();
+	await scan(page, "7441000000024");
+	await button(page, "Crear un producto con este código").click();
+	await field(page, "Nombre").fill("Clavo de acero");
+	await field(page, "Código interno").fill("CLA-1");
+	await button(page, "Otro código de barras").click();
+	await field(page, "Código de barras 2").fill("7441000000017");
+	await button(page, "Agregar paquete").click();
+	await field(page, "Nombre del paquete").fill("Caja");
+	await field(page, "Unidades que trae").fill("100");
+	await field(page, "Paquete con IVA").fill("1130");
+	await field(page, "Código de barras del paquete").fill("7441000000048");
+	await button(page, "Guardar").click();
+	await expect(field(page, "Código de barras 2")).toHaveAccessibleDescription(/ya es de «Martillo»/);
+	await field(page, "Código de barras 2").fill("7441000000031");
+	await button(page, "Guardar").click();
+	await expect(row(page, "Clavo de acero")).toBeVisible();
+
+	const panel = page.getByRole("complementary");
+	for (const code of ["7441000000024", "7441000000031", "7441000000048"]) {
+		await scan(page, "7441000000017");
+		await expect(panel).toContainText("Martillo");
+		await scan(page, code);
+		await expect(panel).toContainText("Caja (100 unid.)₡1 130,00");
+	}
+	await expect(panel).toContainText("No se puede vender: le falta el código CABYS.");
 });
 
 test("the owner's synonyms change what the search finds", async ({ shop, open }) => {

@@ -5,13 +5,13 @@ import { Refusal } from "@pos/core/refusal";
 import { averageCost, totalAtCost } from "@pos/core/stock/cost";
 import { shopDay } from "@pos/core/time";
 import { loadProducts } from "../catalog/product-rows";
-import { saveProducts } from "../catalog/save-products";
 import { findContact } from "../contacts/contacts";
 import type { Tx } from "../db/database";
 import { inChunks, storeAmount, storeQuantity } from "../db/stored";
 import { found } from "../http/errors";
 import { moveStock } from "../stock/ledger";
 import { findPurchase } from "./read";
+import { setCosts } from "./set-costs";
 
 async function takeIntoStock(tx: Tx, { id, supplierId, lines }: NewPurchase, userId: string): Promise<void> {
 	const products = await loadProducts(
@@ -35,13 +35,10 @@ async function takeIntoStock(tx: Tx, { id, supplierId, lines }: NewPurchase, use
 		};
 	});
 	for (const chunk of inChunks(rows)) await tx.db.insertInto("purchaseLines").values(chunk).execute();
-	await saveProducts(
+	await setCosts(
 		tx,
-		[...products.values()].map((product) => ({
-			id: product.id,
-			changes: { cost: product.cost, supplierId: product.supplierId ?? supplierId },
-		})),
-		userId,
+		[...products].map(([productId, { cost }]) => [productId, storeAmount(cost)]),
+		supplierId,
 	);
 	await moveStock(
 		tx,

@@ -2,13 +2,13 @@ import type { Purchase } from "@pos/core/api/purchases";
 import { averageCost } from "@pos/core/stock/cost";
 import { type Selectable, sql } from "kysely";
 import { loadProducts } from "../catalog/product-rows";
-import { saveProducts } from "../catalog/save-products";
 import type { Tx } from "../db/database";
 import { inChunks, readAmount, readQuantity, storeAmount } from "../db/stored";
 import type { Tables } from "../db/tables/all";
 import { found } from "../http/errors";
 import { moveStock } from "../stock/ledger";
 import { findPurchase } from "./read";
+import { setCosts } from "./set-costs";
 
 type Line = Selectable<Tables["purchaseLines"]>;
 
@@ -40,7 +40,7 @@ async function linesSince(tx: Tx, purchaseId: string): Promise<Line[]> {
 }
 
 /** Works each cost out again as if the purchase had never been recorded. A cost that someone typed since stays. */
-async function restoreCosts(tx: Tx, purchaseId: string, userId: string): Promise<void> {
+async function restoreCosts(tx: Tx, purchaseId: string): Promise<void> {
 	const replays = new Map<string, Replay>();
 	const correctedLines: Line[] = [];
 	for (const line of await linesSince(tx, purchaseId)) {
@@ -69,16 +69,16 @@ async function restoreCosts(tx: Tx, purchaseId: string, userId: string): Promise
 			.execute();
 	}
 	const products = await loadProducts(tx.db, [...replays.keys()]);
-	const writes = [...replays]
+	const costs = [...replays]
 		.filter(([id, { recorded }]) => products.get(id)?.cost === readAmount(recorded))
-		.map(([id, { corrected }]) => ({ id, changes: { cost: readAmount(corrected) } }));
-	await saveProducts(tx, writes, userId);
+		.map(([id, { corrected }]): [string, number] => [id, corrected]);
+	await setCosts(tx, costs);
 }
 
 export async function reversePurchase(tx: Tx, id: string, reason: string, userId: string): Promise<Purchase> {
 	const purchase = found(await findPurchase(tx.db, id));
 	if (purchase.reversal) return purchase;
-	await restoreCosts(tx, id, userId);
+	await restoreCosts(tx, id);
 	await moveStock(
 		tx,
 		{ userId, causeId: id, reason },

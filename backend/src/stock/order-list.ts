@@ -12,7 +12,7 @@ import { waitingDemand } from "../inquiries/demand";
 import type { WrittenRow } from "../spreadsheets/write-csv";
 import type { Pace } from "./recent-sales";
 
-const PRODUCTS_PER_TURN = 2000;
+const PRODUCTS_PER_TURN = 1000;
 const MAX_LINES_SHOWN = 500;
 
 type Order = SupplierOrder & { lines: OrderLine[] };

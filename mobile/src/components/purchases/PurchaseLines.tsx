@@ -2,7 +2,7 @@ import { type CatalogItem, type Pack, productRoutes } from "@pos/core/api/produc
 import type { newPurchaseSchema } from "@pos/core/api/purchases";
 import { currencySymbol, formatMoney } from "@pos/core/format";
 import { unitSuffix } from "@pos/core/locales/units";
-import { sum } from "@pos/core/money";
+import { r2, sum } from "@pos/core/money";
 import { totalAtCost } from "@pos/core/stock/cost";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash-2";
@@ -106,7 +106,7 @@ export function PurchaseLines({ form }: { form: PurchaseForm }): ReactNode {
 	async function suggestCost(id: string): Promise<void> {
 		const product = await api(productRoutes.get, { params: { id } }).catch(() => undefined);
 		const name = `lines.${placeOf(id)}.unitCost` as const;
-		if (product?.cost && Number.isNaN(form.getValues(name))) form.setValue(name, product.cost);
+		if (product?.cost && Number.isNaN(form.getValues(name))) form.setValue(name, r2(product.cost));
 	}
 
 	/** Scanning a product again adds one more of it, or one more pack. */

@@ -6,6 +6,7 @@ import Download from "lucide-react-native/icons/download";
 import Share2 from "lucide-react-native/icons/share-2";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
 import {
 	Banner,
 	Button,
@@ -65,7 +66,7 @@ function OrderLineCard({
 	return (
 		<Card padding="sm">
 			<Row justify="between" wrap>
-				<Stack gap="none" style={NAME_COLUMN}>
+				<Stack gap="none" style={styles.name}>
 					<TitleCell subtitle={line.internalCode} title={line.name} />
 					<Text color="muted" variant="caption">
 						{dotted(
@@ -86,8 +87,6 @@ function OrderLineCard({
 		</Card>
 	);
 }
-
-const NAME_COLUMN = { flexGrow: 1, flexShrink: 1, flexBasis: 130 };
 
 /** One supplier's order. Its quantities can be changed before it is shared; 0 leaves a line out. */
 export function OrderDialog({ order, onClose }: { order: SupplierOrder; onClose: () => void }): ReactNode {
@@ -151,3 +150,5 @@ export function OrderDialog({ order, onClose }: { order: SupplierOrder; onClose:
 		</Dialog>
 	);
 }
+
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });

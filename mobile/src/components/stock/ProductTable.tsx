@@ -1,7 +1,7 @@
 import type { CatalogItem } from "@pos/core/api/products";
 import { formatQuantity } from "@pos/core/format";
 import { screenWidths } from "@pos/core/tokens";
-import type { ComponentProps, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { ProductRow } from "@/components/catalog/ProductRow";
@@ -40,16 +40,25 @@ interface ProductTableProps {
 	results: CatalogResults;
 	selectedId: string | undefined;
 	onPress: (item: CatalogItem) => void;
+	/** Above the rows. On a phone they scroll away. */
+	filters: ReactElement;
 	empty: ComponentProps<typeof EmptyState>;
 }
 
 /** A table on a wide screen, rows on a phone. */
-export function ProductTable({ results, selectedId, onPress, empty }: ProductTableProps): ReactNode {
+export function ProductTable({ results, selectedId, onPress, filters, empty }: ProductTableProps): ReactNode {
 	const columns = useColumns();
-	if (results.loading) return <Skeleton rows={6} />;
+	if (results.loading)
+		return (
+			<>
+				{filters}
+				<Skeleton rows={6} />
+			</>
+		);
 	return (
 		<List
 			empty={empty}
+			header={filters}
 			items={results.items}
 			keyOf={(item) => item.id}
 			onEndReached={results.loadMore}

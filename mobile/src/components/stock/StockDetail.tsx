@@ -31,7 +31,7 @@ function Heading({ item }: { item: CatalogItem }): ReactNode {
 	return (
 		<Row align="start">
 			<Stack gap="none" grow>
-				<Text aria-level={2} role="heading" variant={item.name.length > LONG_NAME ? "heading" : "title"}>
+				<Text aria-level={2} role="heading" variant={item.name.length > LONG_NAME ? "subheading" : "title"}>
 					{item.name}
 				</Text>
 				<Text color="muted" selectable variant="small">

@@ -1,11 +1,9 @@
 import { type CatalogItem, productRoutes } from "@pos/core/api/products";
-import { wordRefusal } from "@pos/core/refusal";
 import { saleObstacle } from "@pos/core/selling/pricing";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, toast, toastError } from "@/components/ui";
 import { api } from "@/lib/api";
-import { currentLanguage } from "@/lib/i18n";
 import { useAppNavigation } from "@/navigation/types";
 import { catchUp } from "@/services/sync/catalog";
 import { useMay } from "@/store/session";
@@ -23,7 +21,7 @@ export function StockNotices({ item }: { item: CatalogItem }): ReactNode {
 		toast(t("stock.restored"), "good");
 	}
 
-	if (item.archived) {
+	if (obstacle === "product_archived") {
 		const action = { label: t("stock.restore"), onPress: () => restore().catch(toastError) };
 		return <Banner action={keepsStock ? action : undefined} message={t("stock.archived")} tone="neutral" />;
 	}
@@ -34,11 +32,7 @@ export function StockNotices({ item }: { item: CatalogItem }): ReactNode {
 	return (
 		<>
 			{obstacle && (
-				<Banner
-					action={keepsStock ? edit : undefined}
-					message={wordRefusal(obstacle, { name: item.name }, currentLanguage())}
-					tone="warning"
-				/>
+				<Banner action={keepsStock ? edit : undefined} message={t(`stock.${obstacle}`)} tone="warning" />
 			)}
 			{item.isService && <Banner message={t("stock.service")} tone="neutral" />}
 			{!item.isService && item.stock < 0 && <Banner message={t("stock.negative")} tone="warning" />}

@@ -4,6 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
 import { CategoryChips } from "@/components/catalog/CategoryChips";
 import { emptySearch, ProductSearchBar } from "@/components/catalog/ProductSearchBar";
 import { type InventoryFilter, InventoryFilters } from "@/components/stock/InventoryFilters";
@@ -13,7 +14,7 @@ import { ToolsButton } from "@/components/stock/ToolsButton";
 import { useProductScan } from "@/components/stock/useProductScan";
 import { StaleBanner } from "@/components/sync/StaleBanner";
 import { SyncPill } from "@/components/sync/SyncPill";
-import { Button, IconButton, Row, Screen, Stack, useWide } from "@/components/ui";
+import { Button, IconButton, Row, Screen, Stack, Text, useWide } from "@/components/ui";
 import { useDebounced } from "@/lib/useDebounced";
 import type { ScreenProps } from "@/navigation/types";
 import { getCatalogItem, useCatalogSearch, useStockCounts } from "@/services/sync/catalog";
@@ -80,6 +81,13 @@ export function InventoryScreen({ route: { params }, navigation }: ScreenProps<"
 				title: t("empty.title"),
 				message: t(keepsStock ? "empty.message" : "empty.askStaff"),
 				action: keepsStock ? { label: t("empty.add"), onPress: add } : undefined,
+				children: keepsStock && (
+					<Button
+						label={t("empty.import")}
+						onPress={() => navigation.navigate("Import")}
+						variant="secondary"
+					/>
+				),
 			};
 	const keeping = keepsStock && (
 		<>
@@ -91,19 +99,27 @@ export function InventoryScreen({ route: { params }, navigation }: ScreenProps<"
 			)}
 		</>
 	);
+	const filters = (
+		<Stack gap="xs" style={styles.filters}>
+			<Row justify="between">
+				<InventoryFilters onChange={setFilter} value={filter} />
+				{wide && <SyncPill />}
+			</Row>
+			<CategoryChips onChange={setCategory} value={category} />
+		</Stack>
+	);
 
 	return (
-		<Screen
-			actions={
-				<>
+		<Screen aside={wide && hasProducts && <StockPanel productId={selectedId} />} scroll={false}>
+			{!wide && (
+				<Row>
+					<Text grow numberOfLines={1} role="heading" variant="title">
+						{t("common:screens.Inventory")}
+					</Text>
 					<SyncPill />
 					{keeping}
-				</>
-			}
-			aside={wide && hasProducts && <StockPanel productId={selectedId} />}
-			scroll={false}
-			title={wide ? undefined : t("common:screens.Inventory")}
-		>
+				</Row>
+			)}
 			<Row align="start">
 				<Stack grow>
 					<ProductSearchBar
@@ -118,15 +134,16 @@ export function InventoryScreen({ route: { params }, navigation }: ScreenProps<"
 				{wide && <Row align="stretch">{keeping}</Row>}
 			</Row>
 			<StaleBanner />
-			<Stack gap="xs">
-				<Row justify="between">
-					<InventoryFilters onChange={setFilter} value={filter} />
-					{wide && <SyncPill />}
-				</Row>
-				<CategoryChips onChange={setCategory} value={category} />
-			</Stack>
-			<ProductTable empty={empty} onPress={open} results={results} selectedId={selectedId} />
+			<ProductTable
+				empty={empty}
+				filters={filters}
+				onPress={open}
+				results={results}
+				selectedId={selectedId}
+			/>
 			{unknownCode}
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create((theme) => ({ filters: { paddingBottom: theme.space.sm } }));

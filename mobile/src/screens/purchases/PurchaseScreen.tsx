@@ -3,9 +3,21 @@ import { formatDateTime, formatDay } from "@pos/core/calendar";
 import { formatMoney } from "@pos/core/format";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
 import { ReverseDialog } from "@/components/purchases/ReverseDialog";
 import { dotted, withUnit } from "@/components/stock/words";
-import { Banner, Button, Card, KeyValue, List, ListRow, QueryView, Screen, Stack } from "@/components/ui";
+import {
+	Banner,
+	Button,
+	Card,
+	KeyValue,
+	List,
+	ListRow,
+	QueryView,
+	Screen,
+	Stack,
+	Text,
+} from "@/components/ui";
 import { useRouteQuery } from "@/lib/routeHooks";
 import type { ScreenProps } from "@/navigation/types";
 import { useCompany } from "@/store/session";
@@ -33,7 +45,9 @@ function Summary({ purchase }: { purchase: Purchase }): ReactNode {
 				/>
 				<KeyValue label={t("total")} strong value={formatMoney(purchase.total, currency)} />
 			</Card>
-			<Stack />
+			<Text aria-level={2} role="heading" style={styles.heading} variant="subheading">
+				{t("products")}
+			</Text>
 		</Stack>
 	);
 }
@@ -80,3 +94,5 @@ export function PurchaseScreen({ route, navigation }: ScreenProps<"Purchase">): 
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create((theme) => ({ heading: { paddingVertical: theme.space.xs } }));

@@ -7,7 +7,17 @@ import Truck from "lucide-react-native/icons/truck";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { dotted } from "@/components/stock/words";
-import { Badge, Button, type Column, ListRow, QueryList, Row, Screen, TitleCell } from "@/components/ui";
+import {
+	Badge,
+	Button,
+	type Column,
+	ListRow,
+	QueryList,
+	Row,
+	Screen,
+	TitleCell,
+	useWide,
+} from "@/components/ui";
 import { useRoutePages, useRouteQuery } from "@/lib/routeHooks";
 import type { ScreenProps } from "@/navigation/types";
 import { useCompany } from "@/store/session";
@@ -16,6 +26,7 @@ const related = ["SupplierInvoices", "Expenses"] as const;
 
 export function PurchasesScreen({ navigation }: ScreenProps<"Purchases">): ReactNode {
 	const { t } = useTranslation(["purchases", "common"]);
+	const wide = useWide();
 	const { currency } = useCompany();
 	const purchases = useRoutePages("purchases", purchaseRoutes.list, { query: {} });
 	const month = useRouteQuery("purchases", purchaseRoutes.total, {
@@ -34,9 +45,13 @@ export function PurchasesScreen({ navigation }: ScreenProps<"Purchases">): React
 		{ title: t("products"), cell: (row) => reversedBadge(row) ?? t("lines", { count: row.lineCount }) },
 		{ title: t("total"), cell: ({ total }) => formatMoney(total, currency), width: 140, align: "right" },
 	];
+	const add = (
+		<Button grow={!wide} icon={Plus} label={t("add")} onPress={() => navigation.navigate("PurchaseForm")} />
+	);
 	return (
 		<Screen
-			actions={<Button icon={Plus} label={t("add")} onPress={() => navigation.navigate("PurchaseForm")} />}
+			actions={wide && add}
+			footer={!wide && add}
 			scroll={false}
 			subtitle={month && t("monthTotal", { total: formatMoney(month.total, currency) })}
 			title={t("common:screens.Purchases")}

@@ -51,17 +51,20 @@ export function CountEntryDialog({ item, onClose }: { item: CatalogItem; onClose
 			}
 			onClose={onClose}
 			size="small"
-			title={item.name}
+			title={t("count.entryTitle")}
 		>
-			<Text color="muted" variant="small">
-				{dotted(
-					item.internalCode,
-					item.location,
-					...item.packs.map((pack) =>
-						t("stock.pack", { name: pack.name, quantity: withUnit(pack.qty, item) }),
-					),
-				)}
-			</Text>
+			<Stack gap="none">
+				<Text weight="medium">{item.name}</Text>
+				<Text color="muted" variant="small">
+					{dotted(
+						item.internalCode,
+						item.location,
+						...item.packs.map((pack) =>
+							t("stock.pack", { name: pack.name, quantity: withUnit(pack.qty, item) }),
+						),
+					)}
+				</Text>
+			</Stack>
 			<Form form={form} onSubmit={submit}>
 				<FormNumber
 					autoFocus
