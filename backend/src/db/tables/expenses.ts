@@ -1,1 +1,14 @@
-export type ExpensesTables = Record<never, never>;
+import type { Generated } from "kysely";
+
+export interface ExpensesTables {
+	expenses: {
+		seq: Generated<number>;
+		id: string;
+		date: string;
+		category: string;
+		amount: number;
+		note: string | null;
+		userId: string;
+		createdAt: number;
+	};
+}

@@ -1,0 +1,124 @@
+import type { LineMatch, SupplierInvoice, SupplierLine } from "@pos/core/api/supplier-invoices";
+import { barcodeKey, codeKey } from "@pos/core/catalog/codes";
+import { Refusal } from "@pos/core/refusal";
+import { foldText } from "@pos/core/text";
+import type { Selectable } from "kysely";
+import { loadProducts, type StoredProduct } from "../catalog/product-rows";
+import type { Db, Tx } from "../db/database";
+import { inChunks, readAmount, readQuantity, storeQuantity } from "../db/stored";
+import type { Tables } from "../db/tables/all";
+import { found } from "../http/errors";
+
+type InvoiceRef = Pick<SupplierInvoice, "id" | "supplierId">;
+type Line = Omit<Selectable<Tables["supplierLines"]>, "codes"> & { codes: string[] };
+
+/** How a supplier's item is known from one invoice to the next. The same code by the box and by the unit differ. */
+const itemOf = ({ codes: [code], description, unit }: Line): string =>
+	JSON.stringify([code && codeKey(code), code ? null : foldText(description), foldText(unit)]);
+
+/** A line whose purchase was reversed is out of stock again. */
+async function loadLines(db: Db, invoiceId: string): Promise<Line[]> {
+	const rows = await db
+		.selectFrom("supplierLines")
+		.leftJoin("purchases", "purchases.id", "purchaseId")
+		.selectAll("supplierLines")
+		.select("reversedAt")
+		.where("invoiceId", "=", invoiceId)
+		.orderBy("number")
+		.execute();
+	return rows.map(({ reversedAt, codes, ...row }) => ({
+		...row,
+		codes: JSON.parse(codes),
+		purchaseId: reversedAt === null ? row.purchaseId : null,
+	}));
+}
+
+/** What a clerk said before, and the products whose code or barcode is on a line. */
+async function loadCandidates(db: Db, supplierId: string, lines: Line[]) {
+	const remembered = new Map<string, { productId: string | null; packSize: number }>();
+	const byCode = new Map<string, string>();
+	const byBarcode = new Map<string, string>();
+	for (const items of inChunks(lines.map(itemOf))) {
+		const select = db.selectFrom("supplierMatches").selectAll().where("supplierId", "=", supplierId);
+		for (const row of await select.where("item", "in", items).execute()) remembered.set(row.item, row);
+	}
+	for (const codes of inChunks(lines.flatMap((line) => line.codes))) {
+		const coded = db
+			.selectFrom("products")
+			.select(["id", "codeKey"])
+			.where("codeKey", "in", codes.map(codeKey));
+		for (const row of await coded.execute()) byCode.set(row.codeKey, row.id);
+		const barcoded = db.selectFrom("barcodes").selectAll().where("key", "in", codes.map(barcodeKey));
+		for (const row of await barcoded.execute()) byBarcode.set(row.key, row.productId);
+	}
+	const chosen = [...remembered.values(), ...lines].flatMap(({ productId }) => productId ?? []);
+	const products = await loadProducts(db, [
+		...new Set([...chosen, ...byCode.values(), ...byBarcode.values()]),
+	]);
+	return { remembered, byCode, byBarcode, products };
+}
+
+function toMatch(product: StoredProduct | undefined, packSize: number): SupplierLine["match"] {
+	if (!product) return null;
+	const { id, name, internalCode, unit, unitLabel } = product;
+	return { productId: id, name, internalCode, unit, unitLabel, packSize };
+}
+
+function matchOf(
+	line: Line,
+	{ remembered, byCode, byBarcode, products }: Awaited<ReturnType<typeof loadCandidates>>,
+): SupplierLine["match"] {
+	if (line.purchaseId) return toMatch(products.get(line.productId ?? ""), readQuantity(line.packSize ?? 0));
+	const active = (id: string | null | undefined): StoredProduct | undefined => {
+		const product = products.get(id ?? "");
+		return product?.archived ? undefined : product;
+	};
+	const said = remembered.get(itemOf(line));
+	if (said) return toMatch(active(said.productId), readQuantity(said.packSize));
+	// A barcode names the same thing in every shop. A supplier's own code may only happen to be one of ours.
+	for (const key of line.codes.map(barcodeKey)) {
+		const product = active(byBarcode.get(key));
+		const pack = product?.packs.find(({ barcode }) => barcode !== null && barcodeKey(barcode) === key);
+		if (product) return toMatch(product, pack?.qty ?? 1);
+	}
+	return toMatch(line.codes.map((code) => active(byCode.get(codeKey(code)))).find(Boolean), 1);
+}
+
+export async function readLines(
+	db: Db,
+	invoice: InvoiceRef,
+): Promise<Pick<SupplierInvoice, "lines" | "linkedPurchaseId">> {
+	const lines = await loadLines(db, invoice.id);
+	const candidates = await loadCandidates(db, invoice.supplierId, lines);
+	return {
+		lines: lines.map((line) => ({
+			number: line.number,
+			code: line.codes[0] ?? null,
+			description: line.description,
+			qty: readQuantity(line.qty),
+			unit: line.unit,
+			netTotal: readAmount(line.netTotal),
+			match: matchOf(line, candidates),
+			purchaseId: line.purchaseId,
+		})),
+		linkedPurchaseId: lines.find((line) => line.purchaseId && !line.productId)?.purchaseId ?? null,
+	};
+}
+
+export async function rememberMatch(
+	tx: Tx,
+	{ id, supplierId }: InvoiceRef,
+	number: number,
+	{ productId, packSize }: LineMatch,
+): Promise<void> {
+	const line = found((await loadLines(tx.db, id))[number - 1]);
+	if (line.purchaseId) throw new Refusal("line_already_in_stock");
+	if (productId && (await loadProducts(tx.db, [productId])).get(productId)?.archived !== false)
+		throw new Refusal("unknown_product", { field: "productId" });
+	const match = { productId, packSize: storeQuantity(packSize) };
+	await tx.db
+		.insertInto("supplierMatches")
+		.values({ supplierId, item: itemOf(line), ...match })
+		.onConflict((conflict) => conflict.columns(["supplierId", "item"]).doUpdateSet(match))
+		.execute();
+}

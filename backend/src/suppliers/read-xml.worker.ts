@@ -1,0 +1,4 @@
+import { serveInWorker } from "../workers/serve";
+import { readSupplierXml } from "./read-xml";
+
+serveInWorker(readSupplierXml);

@@ -1,0 +1,126 @@
+import type { Environment } from "@pos/core/api/company";
+import type { Page } from "@pos/core/api/fields";
+import type { CheckedInput } from "@pos/core/api/route";
+import type {
+	SupplierInvoice,
+	SupplierInvoiceSummary,
+	supplierInvoiceRoutes,
+} from "@pos/core/api/supplier-invoices";
+import { daysLeftToAnswer, oldestAnswerable } from "@pos/core/suppliers/deadline";
+import { toIso } from "@pos/core/time";
+import { type Expression, type InferResult, type SqlBool, sql } from "kysely";
+import { z } from "zod";
+import { findCompany } from "../company/company";
+import type { Db, Tx } from "../db/database";
+import { numberKey, readCursor, toPage } from "../db/paging";
+import { readAmount } from "../db/stored";
+import { found } from "../http/errors";
+import { readLines } from "./lines";
+
+export const environmentOf = async (db: Db): Promise<Environment> =>
+	(await findCompany(db))?.env ?? "sandbox";
+
+/** Invoices with their latest message in one environment, so that an answer given in practice stays there. */
+export const selectInvoices = (db: Db, env: Environment) =>
+	db
+		.selectFrom("supplierInvoices as invoice")
+		.leftJoin("receiverMessages as message", (join) =>
+			join.on(
+				"message.id",
+				"=",
+				sql<number>`(select max(id) from "receiverMessages" where "invoiceId" = invoice.id and env = ${env})`,
+			),
+		)
+		.selectAll("invoice")
+		.select(["message.id as messageId", "message.createdAt as answeredAt"])
+		.select(["answer", "reason", "consecutive", "delivery", "authorityMessage"]);
+
+type InvoiceRow = InferResult<ReturnType<typeof selectInvoices>>[number];
+
+export function hasStatus(status: SupplierInvoice["status"], now: number): Expression<SqlBool> {
+	const unanswered = sql`(message.id is null or delivery = 'rejected')`;
+	if (status === "pending") return sql`"receivedAt" >= ${oldestAnswerable(now)} and ${unanswered}`;
+	if (status === "expired") return sql`"receivedAt" < ${oldestAnswerable(now)} and ${unanswered}`;
+	return sql`answer = ${status} and not ${unanswered}`;
+}
+
+function standingOf(
+	row: InvoiceRow,
+	now: number,
+): Pick<SupplierInvoice, "status" | "daysLeft" | "responseAt"> {
+	if (row.answer && row.delivery !== "rejected")
+		return { status: row.answer, daysLeft: null, responseAt: toIso(found(row.answeredAt)) };
+	const daysLeft = daysLeftToAnswer(row.receivedAt, now);
+	return daysLeft < 0
+		? { status: "expired", daysLeft: null, responseAt: null }
+		: { status: "pending", daysLeft, responseAt: null };
+}
+
+export function toSummary(row: InvoiceRow, now: number): SupplierInvoiceSummary {
+	const { answer, reason, consecutive, delivery, authorityMessage } = row;
+	return {
+		id: row.id,
+		type: row.type,
+		key: row.key,
+		consecutive: row.key.slice(21, 41),
+		supplierId: row.supplierId,
+		supplierName: row.supplierName,
+		supplierIdNumber: row.supplierIdNumber,
+		xmlFileId: row.xmlFileId,
+		issuedAt: toIso(row.issuedAt),
+		receivedAt: toIso(row.receivedAt),
+		currency: row.currency,
+		exchangeRate: readAmount(row.exchangeRate),
+		total: readAmount(row.total),
+		taxTotal: readAmount(row.taxTotal),
+		...standingOf(row, now),
+		response:
+			answer && consecutive && delivery ? { answer, reason, consecutive, delivery, authorityMessage } : null,
+	};
+}
+
+export const readRow = async (db: Db, id: string): Promise<InvoiceRow> =>
+	found(
+		await selectInvoices(db, await environmentOf(db))
+			.where("invoice.id", "=", id)
+			.executeTakeFirst(),
+	);
+
+export const readSummary = async (db: Db, id: string, now: number): Promise<SupplierInvoiceSummary> =>
+	toSummary(await readRow(db, id), now);
+
+export async function readInvoice(db: Db, id: string, now: number): Promise<SupplierInvoice> {
+	const summary = await readSummary(db, id, now);
+	return { ...summary, ...(await readLines(db, summary)) };
+}
+
+/** Ends a write: tells the devices, and gives the invoice as it now stands. */
+export function changedInvoice(tx: Tx, id: string): Promise<SupplierInvoice> {
+	tx.announce("supplierInvoices");
+	return readInvoice(tx.db, id, tx.now);
+}
+
+export async function listInvoices(
+	db: Db,
+	{ status, supplierId, cursor, limit }: CheckedInput<typeof supplierInvoiceRoutes.list>["query"],
+	now: number,
+): Promise<Page<SupplierInvoiceSummary>> {
+	const after = readCursor(cursor, z.tuple([numberKey, numberKey]));
+	const [order, beyond] = status === "pending" ? (["asc", sql`>`] as const) : (["desc", sql`<`] as const);
+	let select = selectInvoices(db, await environmentOf(db))
+		.orderBy("receivedAt", order)
+		.orderBy("seq", order);
+	if (status) select = select.where(hasStatus(status, now));
+	if (supplierId) select = select.where("supplierId", "=", supplierId);
+	if (after) {
+		select = select.where(
+			sql<boolean>`("receivedAt", seq) ${beyond} (cast(${after[0]} as bigint), cast(${after[1]} as bigint))`,
+		);
+	}
+	return toPage(
+		await select.limit(limit + 1).execute(),
+		limit,
+		(row) => [row.receivedAt, row.seq],
+		(row) => toSummary(row, now),
+	);
+}
