@@ -105,7 +105,7 @@ function asOverruled(
 	changes: Partial<DocumentRequest>,
 	keepPayments: boolean,
 ): DocumentRequest {
-	const { shownTotal, payments, cashTendered, ...request } = { ...kept, ...changes };
+	const { payments, cashTendered, ...request } = { ...kept, shownTotal: undefined, ...changes };
 	return keepPayments
 		? { ...request, payments, cashTendered }
 		: { ...request, paymentMethod: payments?.[0]?.method ?? request.paymentMethod };

@@ -42,7 +42,7 @@ export const keptSaleRoutes = {
 		access: "manage",
 		params: byId,
 		body: documentRequestSchema
-			.pick({ customerId: true, lines: true, useExemption: true, usdToCrc: true })
+			.pick({ customerId: true, lines: true, useExemption: true, usdToCrc: true, shownTotal: true })
 			.extend({ type: z.enum(["ticket", "invoice"]) })
 			.partial(),
 		reply: documentSchema,

@@ -4,7 +4,7 @@ import { quantityWithUnit } from "@pos/core/inquiries/news";
 import { Refusal } from "@pos/core/refusal";
 import { totalsOf } from "@pos/core/selling/pricing";
 import { priceReturn, remainingQty } from "@pos/core/selling/returns";
-import { fold } from "@pos/core/text";
+import { foldText } from "@pos/core/text";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Checkbox, QuantityStepper, Row, SearchField, Stack, Text } from "@/components/ui";
@@ -55,7 +55,9 @@ function ReturnLine({ entry, choice, onChange }: ReturnLineProps): ReactNode {
 			</Row>
 			{choice.qty > remaining && (
 				<Text color="bad" variant="small">
-					{errorMessage(new Refusal("refund_exceeds_remaining", { name, remaining: formatQuantity(remaining) }))}
+					{errorMessage(
+						new Refusal("refund_exceeds_remaining", { name, remaining: formatQuantity(remaining) }),
+					)}
 				</Text>
 			)}
 			{choice.qty > 0 && (
@@ -85,7 +87,11 @@ export function CreditNoteDialog({ returnable: current, ...props }: CreditNoteDi
 		.map((entry, refLine) => ({ entry, refLine, choice: choices[refLine] ?? untouched }))
 		.filter(({ entry }) => remainingQty(entry) > 0);
 	const chosen = open.filter(({ choice }) => choice.qty > 0);
-	const toRequest = ({ entry, refLine, choice }: (typeof open)[number]): Choice & { productId: string; refLine: number } => ({
+	const toRequest = ({
+		entry,
+		refLine,
+		choice,
+	}: (typeof open)[number]): Choice & { productId: string; refLine: number } => ({
 		productId: entry.line.productId,
 		refLine,
 		...choice,
@@ -93,7 +99,7 @@ export function CreditNoteDialog({ returnable: current, ...props }: CreditNoteDi
 	const possible = chosen.filter(({ entry, choice }) => choice.qty <= remainingQty(entry));
 	const isEverything = open.every(({ entry, choice }) => choice.qty === remainingQty(entry));
 	const matches = open.filter(({ entry: { line } }) =>
-		fold(`${line.description} ${line.internalCode}`).includes(fold(q.trim())),
+		foldText(`${line.description} ${line.internalCode}`).includes(foldText(q.trim())),
 	);
 
 	function toggleEverything(): void {
@@ -126,7 +132,11 @@ export function CreditNoteDialog({ returnable: current, ...props }: CreditNoteDi
 			{open.length >= SEARCHABLE_FROM && <SearchField label={t("credit.find")} onChange={setQ} value={q} />}
 			<Stack gap="xs">
 				{matches.slice(0, MOST_SHOWN).map(({ refLine, ...line }) => (
-					<ReturnLine {...line} key={refLine} onChange={(choice) => setChoices({ ...choices, [refLine]: choice })} />
+					<ReturnLine
+						{...line}
+						key={refLine}
+						onChange={(choice) => setChoices({ ...choices, [refLine]: choice })}
+					/>
 				))}
 				{matches.length > MOST_SHOWN && (
 					<Text color="muted" variant="small">

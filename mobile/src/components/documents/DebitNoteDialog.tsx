@@ -96,11 +96,15 @@ export function DebitNoteDialog(props: IssuingProps & { sale: Document }): React
 
 	function add(item: CatalogItem, pack: Pack | null): void {
 		const obstacle = saleObstacle(item);
-		if (obstacle) return toastError(new Refusal(obstacle, { name: item.name }));
+		if (obstacle) {
+			toastError(new Refusal(obstacle, { name: item.name }));
+			return;
+		}
 		const line = { item, packId: pack?.id, qty: 1 };
 		const conversion = { from: company.currency, to: sale.currency, usdToCrc: sale.exchangeRate };
 		// A document in colones does not state the rate that a price list in dollars needs.
-		const unitPrice = company.currency === "USD" && sale.currency === "CRC" ? 0 : listPriceOf(line, conversion);
+		const unitPrice =
+			company.currency === "USD" && sale.currency === "CRC" ? 0 : listPriceOf(line, conversion);
 		const shelfPrice = r2(priceWithTax(unitPrice, item.taxRatePct)) || null;
 		const name = pack ? `${item.name} (${pack.name})` : item.name;
 		setCharges([...charges, { ...line, key: newId(), name, unitPrice, shelfPrice }]);
@@ -114,7 +118,12 @@ export function DebitNoteDialog(props: IssuingProps & { sale: Document }): React
 				if (charges.length === 0) throw new DeviceError(t("debit.nothing"));
 				const unpriced = charges.find(({ unitPrice }) => !unitPrice);
 				if (unpriced) throw new DeviceError(t("debit.needsPrice", { name: unpriced.name }));
-				const lines = charges.map(({ item, packId, qty, unitPrice }) => ({ productId: item.id, packId, qty, unitPrice }));
+				const lines = charges.map(({ item, packId, qty, unitPrice }) => ({
+					productId: item.id,
+					packId,
+					qty,
+					unitPrice,
+				}));
 				return { lines, useExemption, shownTotal: total };
 			}}
 			dirty={charges.length > 0}
@@ -133,7 +142,9 @@ export function DebitNoteDialog(props: IssuingProps & { sale: Document }): React
 				/>
 			))}
 			<Button icon={Plus} label={t("debit.add")} onPress={() => setPicking(true)} variant="secondary" />
-			{exemption && <Checkbox label={t("debit.useExemption")} onChange={setUseExemption} value={useExemption} />}
+			{exemption && (
+				<Checkbox label={t("debit.useExemption")} onChange={setUseExemption} value={useExemption} />
+			)}
 			{picking && <ProductPicker onClose={() => setPicking(false)} onPick={add} title={t("debit.add")} />}
 		</NoteDialog>
 	);

@@ -32,7 +32,11 @@ function Related({ document: { refDocId }, adjustments, onOpen }: OpenDocument):
 	return (
 		<Section plain title={t("detail.related")}>
 			{related.map((other) => (
-				<DocumentRow document={{ ...other, customerName: null }} key={other.id} onPress={() => onOpen(other.id)} />
+				<DocumentRow
+					document={{ ...other, customerName: null }}
+					key={other.id}
+					onPress={() => onOpen(other.id)}
+				/>
 			))}
 		</Section>
 	);
@@ -65,7 +69,11 @@ export function DocumentDetail(open: OpenDocument): ReactNode {
 	const say = receiptWording(currentLanguage());
 	const record = {
 		title: t("detail.record"),
-		facts: knownFacts([t("detail.approvedBy"), approvedBy], [say("consecutive"), consecutive], [say("key"), key]),
+		facts: knownFacts(
+			[t("detail.approvedBy"), approvedBy],
+			[say("consecutive"), consecutive],
+			[say("key"), key],
+		),
 	};
 	return (
 		<Stack gap="lg">

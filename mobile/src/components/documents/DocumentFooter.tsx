@@ -22,7 +22,9 @@ function CancelButton({ document }: { document: Document }): ReactNode {
 	async function ask(): Promise<void> {
 		const agreed = await confirm({
 			title: t("cancel.title", { name: documentName(document) }),
-			message: t(type === "creditNote" ? "cancel.refund" : "cancel.charge", { total: formatMoney(total, currency) }),
+			message: t(type === "creditNote" ? "cancel.refund" : "cancel.charge", {
+				total: formatMoney(total, currency),
+			}),
 			confirmLabel: t("cancel.action"),
 			danger: true,
 		});

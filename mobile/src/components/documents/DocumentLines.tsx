@@ -18,7 +18,15 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
 	return facts.map((fact) => <KeyValue {...fact} key={fact.label + fact.value} />);
 }
 
-function LineRow({ line, currency, returned }: { line: Line; currency: Currency; returned: number }): ReactNode {
+function LineRow({
+	line,
+	currency,
+	returned,
+}: {
+	line: Line;
+	currency: Currency;
+	returned: number;
+}): ReactNode {
 	const { t } = useTranslation("documents");
 	const inUnits = (qty: number): string => quantityWithUnit(qty, line, currentLanguage());
 	const terms = [
@@ -59,8 +67,12 @@ export function DocumentLines({ document, adjustments }: Omit<OpenDocument, "onO
 	return (
 		<Section plain title={t("detail.lines")}>
 			{lines.slice(0, shown).map((line, place) => (
-				// biome-ignore lint/suspicious/noArrayIndexKey: an issued document's lines never move
-				<LineRow currency={currency} key={place} line={line} returned={returnable[place]?.returned.qty ?? 0} />
+				<LineRow
+					currency={currency}
+					key={place}
+					line={line}
+					returned={returnable[place]?.returned.qty ?? 0}
+				/>
 			))}
 			{lines.length > shown && (
 				<Button
@@ -72,11 +84,20 @@ export function DocumentLines({ document, adjustments }: Omit<OpenDocument, "onO
 			<Card gap="xs" surface="cream">
 				<Facts facts={sumsOf(document, say)} />
 				<Divider />
-				<KeyValue label={t("columns.total")} strong testID="document-total" value={formatMoney(total, currency)} />
+				<KeyValue
+					label={t("columns.total")}
+					strong
+					testID="document-total"
+					value={formatMoney(total, currency)}
+				/>
 				<Facts facts={settlementOf(document, say)} />
 				{refunded > 0 && <KeyValue label={t("detail.refunded")} value={formatMoney(refunded, currency)} />}
 				{returnable.length > 0 && refundable !== total && (
-					<KeyValue label={t("detail.refundable")} testID="refundable" value={formatMoney(refundable, currency)} />
+					<KeyValue
+						label={t("detail.refundable")}
+						testID="refundable"
+						value={formatMoney(refundable, currency)}
+					/>
 				)}
 			</Card>
 		</Section>

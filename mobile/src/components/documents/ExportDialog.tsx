@@ -27,7 +27,11 @@ export function ExportDialog({ onClose }: { onClose: () => void }): ReactNode {
 	});
 	const submit = useSubmit(form, async (query) => {
 		const bytes = await api(documentRoutes.exportMonth, { query });
-		await files.save({ name: `${documentText.exportName(query.month)}.zip`, bytes, mimeType: "application/zip" });
+		await files.save({
+			name: `${documentText.exportName(query.month)}.zip`,
+			bytes,
+			mimeType: "application/zip",
+		});
 		onClose();
 	});
 	return (

@@ -85,7 +85,12 @@ export function NoteDialog(props: PropsWithChildren<NoteDialogProps>): ReactNode
 			dirty={dirty}
 			footer={
 				<Stack gap="xs" grow>
-					<KeyValue label={t(`${kind}.total`)} strong testID="note-total" value={formatMoney(total, currency)} />
+					<KeyValue
+						label={t(`${kind}.total`)}
+						strong
+						testID="note-total"
+						value={formatMoney(total, currency)}
+					/>
 					{form.watch("paymentMethod") === "cash" && inCash !== r2(total) && (
 						<KeyValue label={t("note.cashDue")} value={formatMoney(inCash, currency)} />
 					)}

@@ -8,7 +8,11 @@ import { BuyerFields, correctionSchema } from "./BuyerFields";
 import { documentName, isSale } from "./labels";
 import type { IssuingProps } from "./NoteDialog";
 
-export function ReissueDialog({ rejected, onIssued, onClose }: IssuingProps & { rejected: Document }): ReactNode {
+export function ReissueDialog({
+	rejected,
+	onIssued,
+	onClose,
+}: IssuingProps & { rejected: Document }): ReactNode {
 	const { t } = useTranslation("documents");
 	const [id] = useState(newId);
 	const reissue = useRouteMutation(documentRoutes.reissue, ["documents"]);
@@ -23,7 +27,9 @@ export function ReissueDialog({ rejected, onIssued, onClose }: IssuingProps & { 
 	});
 	return (
 		<Dialog
-			footer={<Button grow label={t("reissue.action")} loading={form.formState.isSubmitting} onPress={submit} />}
+			footer={
+				<Button grow label={t("reissue.action")} loading={form.formState.isSubmitting} onPress={submit} />
+			}
 			onClose={onClose}
 			title={t("reissue.title", { name: documentName(rejected) })}
 		>

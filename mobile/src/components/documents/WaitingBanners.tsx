@@ -12,16 +12,23 @@ import { useMay } from "@/store/session";
 export function KeptSalesBanner(): ReactNode {
 	const { t } = useTranslation("documents");
 	const navigation = useAppNavigation();
-	const count = useRoutePages("documents", keptSaleRoutes.list, {}, { enabled: useMay("manage") }).data?.length;
+	const count = useRoutePages("documents", keptSaleRoutes.list, {}, { enabled: useMay("manage") }).data
+		?.length;
 	if (!count) return null;
-	return <Banner message={t("kept.waiting", { count })} onPress={() => navigation.navigate("KeptSales")} tone="bad" />;
+	return (
+		<Banner
+			message={t("kept.waiting", { count })}
+			onPress={() => navigation.navigate("KeptSales")}
+			tone="bad"
+		/>
+	);
 }
 
 /** Says where the sales are that the list cannot show yet. */
 export function QueuedBanner(): ReactNode {
 	const { t } = useTranslation("documents");
 	const navigation = useAppNavigation();
-	const count = useQueue().items.filter(({ kind }) => kind === "document").length;
+	const count = useQueue().items.filter(({ job }) => job.kind === "document").length;
 	if (useConnection().online || count === 0) return null;
 	return <Banner message={t("queued", { count })} onPress={() => navigation.navigate("Queue")} />;
 }

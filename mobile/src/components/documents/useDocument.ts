@@ -19,8 +19,8 @@ export function useDocument(id: string, onOpen: OpenDocument["onOpen"]): Documen
 	const document = useRouteQuery("documents", documentRoutes.get, { params: { id } });
 	const adjustments = useRouteQuery("documents", documentRoutes.adjustments, { params: { id } });
 	return {
-		data:
-			document.data && adjustments.data && { document: document.data, adjustments: adjustments.data, onOpen },
+		data: document.data &&
+			adjustments.data && { document: document.data, adjustments: adjustments.data, onOpen },
 		error: document.error ?? adjustments.error,
 		refetch: () => Promise.all([document.refetch(), adjustments.refetch()]),
 	};

@@ -103,7 +103,8 @@ export const documents: typeof spanish = {
 		key: "The signature is not valid, or the key has expired. Load a current key.",
 		amounts:
 			"Hacienda works out other amounts. Check the products' CABYS and VAT; if it happens again, save the XML and ask for technical help.",
-		payment: "The payment method is missing. If a reissue fails too, save the XML and ask for technical help.",
+		payment:
+			"The payment method is missing. If a reissue fails too, save the XML and ask for technical help.",
 	},
 	quote: {
 		new: "New quote",
@@ -170,10 +171,13 @@ export const documents: typeof spanish = {
 		deleted: "Deleted product",
 		replace: "Replace",
 		replaceName: "Replace {{name}}",
+		priceHint: "What was paid for each. Left blank, the list price applies.",
 		paid: "Paid",
 		rate: "Exchange rate",
 		review: "Review and issue",
 		issue: "Issue",
+		otherTotalTitle: "Issue it with another total?",
+		otherTotal: "The customer paid {{paid}}, and the document would be for {{total}}.",
 		discard: "Discard",
 		discardTitle: "Discard this sale?",
 		discardMessage: "No document is issued and no stock moves. This cannot be undone.",

@@ -155,7 +155,8 @@ export const documents = {
 	cancel: {
 		action: "Anular",
 		title: "¿Anular {{name}}?",
-		charge: "La mercancía vuelve al inventario y usted le devuelve {{total}} al cliente. No se puede deshacer.",
+		charge:
+			"La mercancía vuelve al inventario y usted le devuelve {{total}} al cliente. No se puede deshacer.",
 		refund: "La devolución se deshace: la mercancía sale del inventario y el cliente le reintegra {{total}}.",
 	},
 	kept: {
@@ -168,10 +169,13 @@ export const documents = {
 		deleted: "Producto eliminado",
 		replace: "Cambiar",
 		replaceName: "Cambiar {{name}}",
+		priceHint: "Lo que se cobró por unidad. En blanco vale el precio de lista.",
 		paid: "Se cobró",
 		rate: "Tipo de cambio",
 		review: "Revisar y emitir",
 		issue: "Emitir",
+		otherTotalTitle: "¿Emitir con otro total?",
+		otherTotal: "Se cobró {{paid}} y el documento saldría por {{total}}.",
 		discard: "Descartar",
 		discardTitle: "¿Descartar esta venta?",
 		discardMessage: "No se emite ningún documento ni cambian las existencias. No se puede deshacer.",

@@ -8,7 +8,9 @@ import type { ScreenProps } from "@/navigation/types";
 
 export function DocumentScreen({ route, navigation }: ScreenProps<"Document">): ReactNode {
 	const { t } = useTranslation("documents");
-	const query = useDocument(route.params.documentId, (documentId) => navigation.push("Document", { documentId }));
+	const query = useDocument(route.params.documentId, (documentId) =>
+		navigation.push("Document", { documentId }),
+	);
 	return (
 		<Screen
 			footer={query.data && <DocumentFooter {...query.data} />}

@@ -87,7 +87,11 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<"Documents">)
 	const clear = { label: t("filters.clear"), onPress: clearFilters };
 	const sell = { label: t("common:screens.Sale"), onPress: () => navigation.navigate("Sale") };
 	const exportMonth = { icon: Download, label: t("export.action"), onPress: () => setExporting(true) };
-	const newQuote = { icon: Plus, label: t("quote.new"), onPress: () => navigation.navigate("Sale", { asQuote: true }) };
+	const newQuote = {
+		icon: Plus,
+		label: t("quote.new"),
+		onPress: () => navigation.navigate("Sale", { asQuote: true }),
+	};
 	const Action = roomForTable ? Button : IconButton;
 	const aside = panel ? (
 		<DocumentPanel id={panel.id} key={panel.id} onOpen={open} />
@@ -112,22 +116,37 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<"Documents">)
 			<KeptSalesBanner />
 			<QueuedBanner />
 			<SearchField label={t("search")} maxLength={100} onChange={setTyped} value={typed} />
-			<DocumentFilters dates={dates} onDates={setDates} onKinds={navigation.setParams} status={status} type={type} />
+			<DocumentFilters
+				dates={dates}
+				onDates={setDates}
+				onKinds={navigation.setParams}
+				status={status}
+				type={type}
+			/>
 			{!!customerId && (
 				<Banner
 					action={clear}
-					message={t("filters.onlyCustomer", { name: getCustomer(customerId)?.name ?? t("filters.thisCustomer") })}
+					message={t("filters.onlyCustomer", {
+						name: getCustomer(customerId)?.name ?? t("filters.thisCustomer"),
+					})}
 				/>
 			)}
 			<QueryList
 				empty={
 					Object.values(query).some(Boolean)
-						? { icon: SearchX, title: t("empty.filtered"), message: t("empty.filteredMessage"), action: clear }
+						? {
+								icon: SearchX,
+								title: t("empty.filtered"),
+								message: t("empty.filteredMessage"),
+								action: clear,
+							}
 						: { icon: ReceiptText, title: t("empty.title"), message: t("empty.message"), action: sell }
 				}
 				keyOf={(row) => row.id}
 				query={list}
-				renderItem={(row) => <DocumentRow document={row} onPress={() => open(row.id)} selected={isSelected(row)} />}
+				renderItem={(row) => (
+					<DocumentRow document={row} onPress={() => open(row.id)} selected={isSelected(row)} />
+				)}
 				table={roomForTable ? { columns, isSelected, onPress: (row) => open(row.id) } : undefined}
 			/>
 			{exporting && <ExportDialog onClose={() => setExporting(false)} />}
