@@ -1,5 +1,5 @@
 import Sqlite from "better-sqlite3";
-import { Kysely, SqliteDialect } from "kysely";
+import { Kysely, SqliteDialect, type SqliteStatement } from "kysely";
 import type { Db, Engine } from "./engine";
 
 export const SQLITE_FILE = "shop.sqlite";
@@ -7,14 +7,34 @@ const MAX_CACHED_STATEMENTS = 400;
 /** Longer statements are bulk writes of varying size, and would only fill the cache. */
 const MAX_CACHED_SQL_LENGTH = 64_000;
 
+/** The driver builds row objects through a slow native call per column; from arrays it takes half the time. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+	if (!statement.reader) return statement;
+	const columns = statement.columns().map((column) => column.name);
+	const blank: Record<string, unknown> = Object.fromEntries(columns.map((name) => [name, null]));
+	const toRow = (values: unknown): unknown => {
+		const row = { ...blank };
+		columns.forEach((name, place) => {
+			row[name] = (values as unknown[])[place];
+		});
+		return row;
+	};
+	return {
+		reader: true,
+		all: (parameters) => statement.raw(true).all(parameters).map(toRow),
+		run: (parameters) => statement.run(parameters),
+		iterate: (parameters) => statement.raw(false).iterate(parameters),
+	};
+}
+
 function connect(path: string, pragmas: string[]): Db {
 	const handle = new Sqlite(path);
 	for (const pragma of pragmas) handle.pragma(pragma);
-	const statements = new Map<string, Sqlite.Statement>();
-	const prepare = (sql: string): Sqlite.Statement => {
+	const statements = new Map<string, SqliteStatement>();
+	const prepare = (sql: string): SqliteStatement => {
 		let statement = statements.get(sql);
 		if (!statement) {
-			statement = handle.prepare(sql);
+			statement = withQuickRows(handle.prepare(sql));
 			if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
 			if (sql.length <= MAX_CACHED_SQL_LENGTH) statements.set(sql, statement);
 		}
