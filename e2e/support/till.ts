@@ -7,12 +7,8 @@ export const searchBox = (page: Page) => page.getByRole("searchbox", { name: "Bu
 export const orderLines = (page: Page) => visible(page, "order-line");
 export const orderTotal = (page: Page) => visible(page, "order-total");
 export const saleDone = (page: Page) => visible(page, "sale-done");
-export const productCard = (page: Page, name: string | RegExp) =>
-	page
-		.getByRole("button")
-		.filter({ has: page.getByText(/₡|\$|Precio abierto|Sin precio/) })
-		.filter({ hasText: name })
-		.first();
+export const productCard = (page: Pick<Page, "getByTestId">, name: string | RegExp) =>
+	page.getByTestId("product").filter({ visible: true, hasText: name }).first();
 
 /** Types as a keyboard-style scanner does, wherever the focus is. */
 export async function scan(page: Page, code: string) {
@@ -83,4 +79,18 @@ export async function sell(page: Page, name: string, qty?: number | string) {
 	await addProduct(page, name, qty);
 	await charge(page);
 	return confirm(page);
+}
+
+export const choice = (page: Page, name: string) => page.getByRole("radio", { name, exact: true });
+
+/** `opener` is `Descuento` for the whole sale, or `Descuento de la línea` for the open line. */
+export async function setDiscount(page: Page, opener: string, percent: number) {
+	await button(page, opener).click();
+	await field(page, "Porcentaje").fill(String(percent));
+	await button(page, "Aplicar").click();
+}
+
+export async function latestDocument(shop) {
+	const { items } = await shop.owner.get("/documents?limit=1");
+	return shop.owner.get(`/documents/${items[0].id}`);
 }

@@ -1,9 +1,10 @@
 import type { Payment, PaymentMethod } from "../api/documents";
 import { type Currency, difference, r2, sum } from "../money";
 
+/** Four sizes, so that their buttons fit a phone. */
 const banknotes: Record<Currency, number[]> = {
-	CRC: [1000, 2000, 5000, 10_000, 20_000],
-	USD: [1, 5, 10, 20, 50, 100],
+	CRC: [1000, 5000, 10_000, 20_000],
+	USD: [5, 20, 50, 100],
 };
 
 /** What a customer is likely to hand over: the amount due, rounded up to each size of note. */

@@ -3,3 +3,6 @@ export const listenForEnter =
 	(_onEnter: () => boolean): (() => void) =>
 	() =>
 		undefined;
+
+/** True where a field can take the focus unasked, since no keyboard will rise over the screen. */
+export const isDesktop: boolean = false;

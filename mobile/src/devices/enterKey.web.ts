@@ -33,3 +33,5 @@ export const listenForEnter: typeof Native.listenForEnter = (onEnter) => {
 	document.addEventListener("keydown", onKeyDown, options);
 	return () => stop.abort();
 };
+
+export const isDesktop: typeof Native.isDesktop = window.matchMedia("(pointer: fine)").matches;

@@ -13,7 +13,7 @@ export type TillDialog =
 
 export interface FinishedSale {
 	document: Document;
-	warnings: DocumentWarning[];
+	warnings: Omit<DocumentWarning, "message">[];
 	/** The server did not have it yet. */
 	queued: boolean;
 }

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Banner, Button, Dialog, Form, FormMasked, Text, useSubmit, useZodForm } from "@/components/ui";
 import { api } from "@/lib/api";
+import { useFocusOnOpen } from "@/lib/useFocusOnOpen";
 import { useConnection } from "@/services/sync/connection";
 import { useCompany, useUser } from "@/store/session";
 
@@ -30,6 +31,7 @@ export function SupervisorPinDialog({ request, onAnswer }: SupervisorPinDialogPr
 	const { currency } = useCompany();
 	const { online, retry } = useConnection();
 	const form = useZodForm(pinSchema, { pin: "" });
+	useFocusOnOpen(() => form.setFocus("pin"));
 	const submit = useSubmit(form, async ({ pin }) => {
 		// The next try starts from an empty field, since nobody can see what to correct.
 		form.setValue("pin", "");
@@ -64,7 +66,6 @@ export function SupervisorPinDialog({ request, onAnswer }: SupervisorPinDialogPr
 			<Form form={form} guard={false} onSubmit={submit}>
 				<FormMasked
 					autoComplete="off"
-					autoFocus
 					form={form}
 					hint={t("approval.hint")}
 					label={t("approval.pin")}

@@ -1,9 +1,11 @@
 import type { CatalogItem, Pack } from "@pos/core/api/products";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type PropsWithChildren, type ReactNode, useState } from "react";
+import { type PropsWithChildren, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { useKeyboardScanner } from "@/components/scan/useKeyboardScanner";
 import { Dialog, List, Skeleton } from "@/components/ui";
+import { useFocusOnOpen } from "@/lib/useFocusOnOpen";
 import { findScanned, useCatalogSearch } from "@/services/sync/catalog";
 import { ProductRow } from "./ProductRow";
 import { emptySearch, ProductSearchBar } from "./ProductSearchBar";
@@ -26,6 +28,9 @@ export function ProductPicker({
 	const [search, setSearch] = useState(emptySearch);
 	const { items, loadMore, loading } = useCatalogSearch(search);
 
+	const input = useRef<TextInput>(null);
+	useFocusOnOpen(() => input.current?.focus());
+
 	function pickScanned(code: string): void {
 		const found = findScanned(code);
 		if (found) onPick(found.item, found.pack);
@@ -36,10 +41,10 @@ export function ProductPicker({
 	return (
 		<Dialog onClose={onClose} scroll={false} title={title ?? t("search.pick")}>
 			<ProductSearchBar
-				autoFocus
 				onChange={setSearch}
 				onScan={pickScanned}
 				onSubmit={() => search.q.trim() !== "" && items[0] && onPick(items[0], null)}
+				ref={input}
 				value={search}
 			/>
 			{children}

@@ -2,9 +2,11 @@ import type { Contact } from "@pos/core/api/contacts";
 import Pencil from "lucide-react-native/icons/pencil";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { Badge, Button, Dialog, IconButton, List, ListRow, SearchField } from "@/components/ui";
+import { useFocusOnOpen } from "@/lib/useFocusOnOpen";
 import { useCustomerSearch } from "@/services/sync/lookups";
 import { ContactForm } from "./ContactForm";
 import { idTypeFor } from "./IdentityFields";
@@ -29,6 +31,9 @@ export function CustomerPicker({ chosenId, onPick, onClose }: CustomerPickerProp
 	const [q, setQ] = useState("");
 	const [editing, setEditing] = useState<Contact | "new" | null>(null);
 	const customers = useCustomerSearch(q);
+
+	const input = useRef<TextInput>(null);
+	useFocusOnOpen(() => input.current?.focus());
 
 	function takeFirst(): void {
 		if (q.trim() === "") return;
@@ -56,10 +61,10 @@ export function CustomerPicker({ chosenId, onPick, onClose }: CustomerPickerProp
 			title={t("customer.pick")}
 		>
 			<SearchField
-				autoFocus
 				label={t("customer.search")}
 				onChange={setQ}
 				onSubmitEditing={takeFirst}
+				ref={input}
 				value={q}
 			/>
 			<List

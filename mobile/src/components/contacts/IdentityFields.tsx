@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { FormMasked, FormSegmented, FormSelect, FormText } from "@/components/ui";
 import { api, errorMessage } from "@/lib/api";
 import { useDebounced } from "@/lib/useDebounced";
+import { useFocusOnOpen } from "@/lib/useFocusOnOpen";
 import type { ContactFormState } from "./contactFields";
 
 /** A number that has outgrown its type is of the next longer one. */
@@ -31,6 +32,8 @@ export function IdentityFields({ form, isNew }: { form: ContactFormState; isNew:
 		retry: false,
 	});
 	const taxpayer = lookup.data;
+
+	useFocusOnOpen(() => isNew && form.setFocus("idNumber"));
 
 	const filled = useRef({ name: "", activityCode: "" });
 	useEffect(() => {
@@ -61,7 +64,6 @@ export function IdentityFields({ form, isNew }: { form: ContactFormState; isNew:
 				options={idTypes.map((value) => ({ value, label: t(`common:idTypes.${value}`) }))}
 			/>
 			<FormMasked
-				autoFocus={isNew}
 				form={form}
 				hint={idHint()}
 				label={t("contactForm.idNumber")}

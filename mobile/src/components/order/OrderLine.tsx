@@ -1,6 +1,6 @@
 import { formatMoney, formatQuantity } from "@pos/core/format";
 import { unitName, unitSuffix } from "@pos/core/locales/units";
-import { type Currency, priceWithTax } from "@pos/core/money";
+import { type Currency, difference, priceWithTax } from "@pos/core/money";
 import { withLine, withoutLine, withPack } from "@pos/core/selling/cart";
 import type { CartRow } from "@pos/core/selling/cart-pricing";
 import { lineTotalWithTax } from "@pos/core/selling/pricing";
@@ -84,7 +84,10 @@ export const OrderLine = memo(function OrderLine({ row, currency, warning }: Ord
 		open &&
 			priced &&
 			t("line.each", {
-				price: formatMoney(priceWithTax(priced.unitPrice, priced.taxRatePct), currency),
+				price: formatMoney(
+					priceWithTax(priced.unitPrice, difference(priced.taxRatePct, priced.exemptPoints)),
+					currency,
+				),
 				unit,
 			}),
 		line.discountPct && t("line.off", { percent: formatQuantity(line.discountPct) }),
@@ -137,6 +140,6 @@ const styles = StyleSheet.create((theme) => ({
 		paddingVertical: theme.space.xs,
 	},
 	quantity: { minWidth: 36, maxWidth: "30%" },
-	controls: { paddingHorizontal: theme.space.sm, paddingBottom: theme.space.sm },
+	controls: { paddingHorizontal: theme.space.xs, paddingBottom: theme.space.xs },
 	buttons: { minHeight: theme.sizes.control },
 }));

@@ -76,19 +76,17 @@ export function CashPane({ amount, terms, text, onEdit, onSubmit, error, alone }
 					style={styles.note}
 					variant="secondary"
 				/>
-				{likelyTenders(due, currency)
-					.slice(0, 4)
-					.map((note) => (
-						<Button
-							grow
-							key={note}
-							label={currencySymbol(currency) + formatQuantity(note)}
-							onPress={() => onEdit(toTypedNumber(note))}
-							size="small"
-							style={styles.note}
-							variant="secondary"
-						/>
-					))}
+				{likelyTenders(due, currency).map((note) => (
+					<Button
+						grow
+						key={note}
+						label={currencySymbol(currency) + formatQuantity(note)}
+						onPress={() => onEdit(toTypedNumber(note))}
+						size="small"
+						style={styles.note}
+						variant="secondary"
+					/>
+				))}
 			</Row>
 			{alone && <Keypad onEdit={onEdit} />}
 		</Stack>

@@ -79,9 +79,7 @@ export function PaymentDialog({ sale }: { sale: Sale }): ReactNode {
 			}
 			onClose={() => sending || closeDialog()}
 			size="large"
-			title={[t("payment.title"), t(`order.types.${cart.type}`), facts.customer?.name]
-				.filter(Boolean)
-				.join(" · ")}
+			title={`${t("payment.title")} · ${t(`order.types.${cart.type}`)}`}
 		>
 			<WarningList
 				messages={[...shortages].map(
@@ -92,6 +90,7 @@ export function PaymentDialog({ sale }: { sale: Sale }): ReactNode {
 				{wide && methods}
 				<Stack grow style={wide && styles.steady}>
 					<Card gap="xxs" padding="sm" surface="cream">
+						{facts.customer && <KeyValue label={t("customer.label")} value={facts.customer.name} />}
 						<KeyValue
 							label={t("payment.toPay")}
 							strong

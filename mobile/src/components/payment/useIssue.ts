@@ -1,4 +1,3 @@
-import type { DocumentWarning } from "@pos/core/api/documents";
 import { type Checkout, type Closing, checkOut, mayDiscount } from "@pos/core/selling/checkout";
 import type { ReactNode } from "react";
 import { useDiscountGate } from "@/components/sale/useDiscountGate";
@@ -17,7 +16,13 @@ export function finishSale(finished: FinishedSale): void {
 	useTill.setState({ finished });
 }
 
-async function send({ request, preview }: Checkout, expected: DocumentWarning[]): Promise<void> {
+/** What the server would say of the sale, for when it does not answer. */
+const expectedWarnings = ({ shortages, priced, facts }: Sale): FinishedSale["warnings"] => [
+	...[...shortages].map(([productId, { code }]) => ({ code, productId })),
+	...(priced.needsRate && facts.rate?.stale ? [{ code: "stale_rate" as const }] : []),
+];
+
+async function send({ request, preview }: Checkout, expected: FinishedSale["warnings"]): Promise<void> {
 	useCart.setState({ sending: true });
 	try {
 		const outcome = await submitDocument(request, preview);
@@ -46,7 +51,7 @@ export function useIssue(sale: Sale): Issuing {
 	const { approve, approvalDialog } = useDiscountGate(sale);
 
 	async function issue(closing: Closing): Promise<void> {
-		const { cart, priced, facts, shortages } = sale;
+		const { cart, priced, facts } = sale;
 		if (useCart.getState().sending || currentCart().id !== cart.id) return;
 		const checkout = (): Checkout =>
 			checkOut(
@@ -56,7 +61,7 @@ export function useIssue(sale: Sale): Issuing {
 				{ ...facts, now: engine.link.now() },
 				user,
 			);
-		const expected = [...shortages].map(([productId, { code }]) => ({ code, productId, message: "" }));
+		const expected = expectedWarnings(sale);
 		// A line scanned while the PIN was being typed is not in this total, so the cashier confirms again.
 		const approved = async (upTo: number): Promise<boolean> =>
 			(await approve(upTo)) && currentCart().lines === cart.lines;

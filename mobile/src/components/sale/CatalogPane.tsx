@@ -11,6 +11,7 @@ import { emptySearch, type ProductSearch, ProductSearchBar } from "@/components/
 import { StaleBanner } from "@/components/sync/StaleBanner";
 import { SyncPill } from "@/components/sync/SyncPill";
 import { type EmptyState, List, Row, Skeleton, Stack, useWide } from "@/components/ui";
+import { isDesktop } from "@/devices/enterKey";
 import { useAppNavigation } from "@/navigation/types";
 import { findScanned, useCatalogSearch, useCategories } from "@/services/sync/catalog";
 import { useConnection } from "@/services/sync/connection";
@@ -102,7 +103,13 @@ export const CatalogPane = memo(function CatalogPane({ onEnter }: { onEnter: () 
 
 	return (
 		<Stack grow>
-			<ProductSearchBar onChange={setSearch} onScan={addScanned} onSubmit={submit} value={search} />
+			<ProductSearchBar
+				autoFocus={isDesktop}
+				onChange={setSearch}
+				onScan={addScanned}
+				onSubmit={submit}
+				value={search}
+			/>
 			{(wide || hasCategories) && (
 				<Row>
 					<Stack grow>
