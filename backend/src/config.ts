@@ -26,6 +26,10 @@ export interface Config {
 	trustProxy?: string;
 	smtpUrl?: string;
 	publicUrl?: string;
+	/** For passkeys in the iOS app: the team id, a dot and the bundle id. */
+	appleAppId?: string;
+	/** For passkeys in the Android app: its signing certificate's fingerprint, as `AB:CD:…`. */
+	androidCertSha256?: string;
 	sandbox: SandboxAddresses;
 	/** The built web app and the built storefront. */
 	appDir: string;

@@ -1,3 +1,49 @@
+import { passkeyRoutes } from "@pos/core/api/passkeys";
+import { callerOf } from "../http/caller";
 import type { Feature } from "../http/feature";
+import { createRateLimiter } from "../http/rate-limiter";
+import {
+	addPasskey,
+	creationOptions,
+	passkeysOf,
+	requestOptions,
+	signInWithPasskey,
+	toPasskey,
+} from "./ceremonies";
+import { relyingPartyFor, serveAppAssociations } from "./relying-party";
 
-export const passkeys: Feature = () => {};
+const CALLS_PER_MINUTE = 60;
+
+export const passkeys: Feature = ({ context, handle, app }) => {
+	const { database } = context;
+	const limit = createRateLimiter(context.clock, CALLS_PER_MINUTE);
+	serveAppAssociations(app, context.config);
+
+	handle(passkeyRoutes.list, async ({ user }) => ({
+		items: (await passkeysOf(database.read, user)).map(toPasskey),
+		nextCursor: null,
+	}));
+	handle(passkeyRoutes.creationOptions, ({ user, request }) =>
+		creationOptions(context, relyingPartyFor(context, request), user),
+	);
+	handle(passkeyRoutes.add, ({ user, body, request }) =>
+		addPasskey(context, relyingPartyFor(context, request), user, body),
+	);
+	handle(passkeyRoutes.remove, ({ user, params }) =>
+		database.write(async (tx) => {
+			await tx.db.deleteFrom("passkeys").where("id", "=", params.id).where("userId", "=", user.id).execute();
+			tx.announce("staff");
+			return { ok: true };
+		}),
+	);
+
+	handle(passkeyRoutes.requestOptions, ({ request }) => {
+		limit(callerOf(request));
+		return requestOptions(context, relyingPartyFor(context, request));
+	});
+	handle(passkeyRoutes.signIn, ({ body, request }) => {
+		const caller = callerOf(request);
+		limit(caller);
+		return signInWithPasskey(context, relyingPartyFor(context, request), caller, body);
+	});
+};

@@ -35,6 +35,7 @@ export async function goLive(
 		await tx.db.deleteFrom("taxCredentials").where("env", "=", "sandbox").execute();
 		// Anyone at this machine could read sign-in codes in the practice mailbox, the owner's too.
 		await tx.db.deleteFrom("passcodes").execute();
+		await tx.db.deleteFrom("passkeys").execute();
 		await endSessions(tx, "tokenHash", "!=", hashToken(ownersToken));
 		tx.announce("documents");
 	});

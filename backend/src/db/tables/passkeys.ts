@@ -1,1 +1,13 @@
-export type PasskeysTables = Record<never, never>;
+export interface PasskeysTables {
+	passkeys: {
+		id: string;
+		credentialId: string;
+		userId: string;
+		name: string;
+		publicKey: Buffer;
+		counter: number;
+		createdAt: number;
+		lastUsedAt: number | null;
+	};
+	spentChallenges: { signature: string; expiresAt: number };
+}

@@ -81,7 +81,7 @@ export const tax: typeof spanish = {
 		undoHint: "Puts back in stock what was sold while practising.",
 		confirmTitle: "Go live?",
 		confirmMessage:
-			"There is no way back to practice. The next ticket will be {{next}}, and the staff will have to sign in again.",
+			"There is no way back to practice. The next ticket will be {{next}}, and the staff will have to sign in again. Passkeys are removed.",
 		confirm: "Yes, go live",
 		finished: "You are live",
 	},

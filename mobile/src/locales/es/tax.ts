@@ -81,7 +81,7 @@ export const tax = {
 		undoHint: "Devuelve al inventario lo que se vendió practicando.",
 		confirmTitle: "¿Pasar a producción?",
 		confirmMessage:
-			"No se puede volver a práctica. El próximo tiquete será el {{next}} y el personal tendrá que ingresar de nuevo.",
+			"No se puede volver a práctica. El próximo tiquete será el {{next}} y el personal tendrá que ingresar de nuevo. Las llaves de acceso se borran.",
 		confirm: "Sí, pasar",
 		finished: "Ya está en producción",
 	},
