@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 import { button, expect, expectAccessible, field, shown, tab, test } from "./support/test";
+import { charge, confirm, orderLines, orderTotal } from "./support/till";
 
 const ANA = "ana@example.com";
 const phone = { viewport: { width: 390, height: 844 } };
@@ -21,7 +22,7 @@ async function askForHold(customer: Page, shop, product, qty: string) {
 	await sendRequest(customer, ANA, "Pedir que lo aparten");
 }
 
-test("ask → answer, and a second answer is never sent unawares @both", async ({ shop, open, newDevice }) => {
+test("ask → answer, and a second answer is never sent unawares @phone", async ({ shop, open, newDevice }) => {
 	const product = await shop.addProduct({ name: "Tee PVC", stock: 7 });
 	await shop.addContact({ name: "Ana Mora", email: ANA });
 	const [cashier, customer] = [await open("inquiries", { as: "cashier" }), await newDevice(phone)];
@@ -73,8 +74,10 @@ test("out of stock → stock arrives → one mail, and a WhatsApp message ready 
 	await field(cashier, "Teléfono o correo").fill("8888-0000");
 	await button(cashier, "Guardar").click();
 	await button(cashier, "Demanda").click();
-	await expect(button(cashier, /Llave de paso.*2 solicitudes · 5 unid\. · 2 en espera/)).toBeVisible();
-	await button(cashier, "Volver").click();
+	await button(cashier, /Llave de paso.*2 solicitudes · 5 unid\. · 2 en espera/).click();
+	await shown(cashier, "2 clientes esperan 5 unid.").click();
+	await expect(button(cashier, /^En espera.*Llave de paso/)).toHaveCount(2);
+	await cashier.getByRole("radio", { name: "Por atender" }).click();
 
 	await shop.owner.post("/purchases", {
 		id: randomUUID(),
@@ -92,6 +95,28 @@ test("out of stock → stock arrives → one mail, and a WhatsApp message ready 
 		/^https:\/\/wa\.me\/50688880000\?text=Hola.*Ya llegó.*Llave de paso.*\/tienda\/s\//s,
 	);
 	expect(await shop.mailTo(ANA)).toMatchObject([{ subject: "Ya llegó lo que esperaba · Llave de paso" }]);
+});
+
+test("hold → confirm → sell", async ({ shop, open, newDevice }) => {
+	const product = await shop.addProduct({ name: "Cemento gris", stock: 5 });
+	const known = await shop.addContact({ name: "Ana Mora", email: ANA });
+	const [cashier, customer] = [await open("inquiries", { as: "cashier" }), await newDevice(phone)];
+	await askForHold(customer, shop, product, "5");
+	await button(cashier, "Confirmar apartado").click();
+	const code = await customer.getByText("Código para recoger").locator("strong").innerText();
+
+	await cashier.getByRole("searchbox").fill(code.toLowerCase());
+	await button(cashier, /^Apartado hasta .*Cemento gris/).click();
+	await expectAccessible(cashier);
+	await button(cashier, "Vender").click();
+	await expect(orderLines(cashier)).toHaveText([/Cemento gris/]);
+	await expect(orderTotal(cashier)).toContainText("₡5 650,00");
+	await charge(cashier);
+	await confirm(cashier);
+
+	await expect(heading(customer, "Compra entregada")).toBeVisible();
+	expect(await shop.owner.get(`/products/${product.id}`)).toMatchObject({ stock: 0, held: 0 });
+	expect((await shop.owner.get("/documents")).items).toMatchObject([{ customerId: known.id }]);
 });
 
 test("hold → a smaller hold for two hours → lapse", async ({ shop, open, newDevice }) => {
@@ -117,10 +142,18 @@ test("hold → a smaller hold for two hours → lapse", async ({ shop, open, new
 	await expect(customer.getByText("Quedan 3")).toBeVisible();
 });
 
-test("the owner sets how long holds last and turns the page off", async ({ shop, open, newDevice }) => {
+test("the owner prints the poster, sets how long holds last and turns the page off", async ({
+	shop,
+	open,
+	newDevice,
+}) => {
 	const owner = await open("settings/storefront");
 	await expect(owner.getByRole("img", { name: "Código QR" })).toBeVisible();
 	await expectAccessible(owner);
+	await button(owner, "Imprimir afiche").click();
+	await expect(owner.frameLocator("iframe").locator("main")).toContainText(
+		/El Tornillo.*localhost:\d+\/tienda/s,
+	);
 	await field(owner, "Horas que dura un apartado").fill("24");
 	await owner.getByRole("checkbox", { name: "Mostrar la página pública" }).click();
 	await button(owner, "Guardar").click();

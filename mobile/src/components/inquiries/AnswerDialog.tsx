@@ -4,6 +4,7 @@ import { shopDay } from "@pos/core/time";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { ProductPicker } from "@/components/catalog/ProductPicker";
 import {
 	Button,
 	Chips,
@@ -18,7 +19,6 @@ import {
 } from "@/components/ui";
 import { useCatalogItem } from "@/services/sync/catalog";
 import { sendAnswer } from "./actions";
-import { ProductChooser } from "./ProductChooser";
 import { useSeenVersion } from "./useSeenVersion";
 
 /** The answers that need more than a tap. */
@@ -62,7 +62,13 @@ function OfferedProduct({ form }: AnswerForm): ReactNode {
 				text={offered?.name}
 			/>
 			{choosing && (
-				<ProductChooser onChoose={({ id }) => field.onChange(id)} onClose={() => setChoosing(false)} />
+				<ProductPicker
+					onClose={() => setChoosing(false)}
+					onPick={({ id }) => {
+						field.onChange(id);
+						setChoosing(false);
+					}}
+				/>
 			)}
 		</>
 	);

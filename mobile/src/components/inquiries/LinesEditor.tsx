@@ -1,13 +1,14 @@
+import type { CatalogItem, Pack } from "@pos/core/api/products";
 import { inquiryLimits } from "@pos/core/inquiries/limits";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ProductPicker } from "@/components/catalog/ProductPicker";
 import { Button, Card, IconButton, QuantityStepper, Row, Stack, Text } from "@/components/ui";
 import { useCatalogItem } from "@/services/sync/catalog";
 import type { WantedLine } from "./actions";
 import { LineStock } from "./labels";
-import { ProductChooser } from "./ProductChooser";
 
 function Line({ line, onChange }: { line: WantedLine; onChange: (lines: WantedLine[]) => void }): ReactNode {
 	const { t } = useTranslation("inquiries");
@@ -41,8 +42,10 @@ export function LinesEditor({
 }): ReactNode {
 	const { t } = useTranslation("inquiries");
 	const [choosing, setChoosing] = useState(false);
-	const add = ({ id }: { id: string }): void => {
-		if (!lines.some((line) => line.productId === id)) onChange([...lines, { productId: id, qty: 1 }]);
+	const add = ({ id }: CatalogItem, pack: Pack | null): void => {
+		setChoosing(false);
+		if (!lines.some((line) => line.productId === id))
+			onChange([...lines, { productId: id, qty: pack?.qty ?? 1 }]);
 	};
 	return (
 		<Stack gap="xs">
@@ -60,7 +63,7 @@ export function LinesEditor({
 				onPress={() => setChoosing(true)}
 				variant="secondary"
 			/>
-			{choosing && <ProductChooser onChoose={add} onClose={() => setChoosing(false)} />}
+			{choosing && <ProductPicker onClose={() => setChoosing(false)} onPick={add} />}
 		</Stack>
 	);
 }

@@ -107,12 +107,6 @@ export const inquiries: typeof spanish = {
 		releaseMessage: "The goods become available again, and the customer sees it cancelled.",
 	},
 	lines: { add: "Add product", quantity: "Quantity of {{name}}", remove: "Remove {{name}}" },
-	picker: {
-		title: "Choose a product",
-		search: "Name or code",
-		empty: "No product matches",
-		emptyHelp: "Try other words.",
-	},
 	note: {
 		action: "Note",
 		title: "Note an inquiry",

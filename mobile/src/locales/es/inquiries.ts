@@ -106,12 +106,6 @@ export const inquiries = {
 		releaseMessage: "La mercadería vuelve a estar disponible y el cliente lo verá cancelado.",
 	},
 	lines: { add: "Agregar producto", quantity: "Cantidad de {{name}}", remove: "Quitar {{name}}" },
-	picker: {
-		title: "Elegir producto",
-		search: "Nombre o código",
-		empty: "Ningún producto coincide",
-		emptyHelp: "Pruebe con otras palabras.",
-	},
 	note: {
 		action: "Anotar",
 		title: "Anotar una consulta",
