@@ -28,6 +28,7 @@ test("a sale in one browser shows in another, which turns stale when cut off and
 	await expect(shown(stockroom, /^Sin conexión · existencias de las \d\d:\d\d$/)).toBeVisible();
 	await sell(till, tee.name, 2);
 	await button(stockroom, "Reintentar").first().click();
+	await expect(shown(stockroom, /sigue sin responder/)).toBeVisible();
 	await expect(shown(stockroom, "47 unid.")).toBeVisible();
 
 	await stockroom.context().setOffline(false);
@@ -103,7 +104,7 @@ test("case 13: a sale that the server cannot issue stays in view, and so does it
 	const items = page.getByTestId("queue-item").filter({ visible: true });
 	await expect(items).toHaveText([
 		/Llave de paso.*Entregada a la persona dueña/,
-		/ana@example.com.*Rechazado/,
+		/ana@example.com.*No se pudo enviar.*no se ha emitido/,
 	]);
 	expect((await shop.owner.get("/documents")).items).toHaveLength(1);
 	await expectAccessible(page);

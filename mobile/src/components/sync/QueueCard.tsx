@@ -1,6 +1,6 @@
 import { formatDateTime } from "@pos/core/calendar";
 import { formatMoney, formatQuantity } from "@pos/core/format";
-import { Refusal } from "@pos/core/refusal";
+import { Refusal, type RefusalBody } from "@pos/core/refusal";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,6 +16,11 @@ function titleOf(t: TFunction<"sync">, job: Job): string {
 	const { type, consecutive } = job.slip;
 	return t(`queue.${type === "invoice" || type === "quote" ? type : "ticket"}`, { number: consecutive });
 }
+
+const reasonOf = (t: TFunction<"sync">, job: Job, { code, details }: RefusalBody): string =>
+	job.kind === "email" && code === "not_found"
+		? t("queue.documentMissing")
+		: errorMessage(new Refusal(code, details));
 
 const tones = { waiting: "warning", refused: "bad", handed: "info" } as const;
 
@@ -66,7 +71,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactNode {
 				</Text>
 			)}
 			<Badge label={t(`queue.${state}`)} tone={tones[state]} />
-			{refusal && <Text variant="small">{errorMessage(new Refusal(refusal.code, refusal.details))}</Text>}
+			{refusal && <Text variant="small">{reasonOf(t, job, refusal)}</Text>}
 			{state === "refused" && (
 				<Row justify="end" wrap>
 					<Button label={t("queue.discard")} onPress={discard} size="small" variant="ghost" />

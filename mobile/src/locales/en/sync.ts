@@ -13,6 +13,7 @@ export const sync: typeof spanish = {
 	stuck_one: "{{count}} item needs your attention",
 	stuck_other: "{{count}} items need your attention",
 	see: "See",
+	stillOffline: "The server is still not answering. The app keeps trying by itself.",
 	newRelease: "A new version of the app is ready.",
 	update: "Update",
 	cannotStore:
@@ -52,7 +53,8 @@ export const sync: typeof spanish = {
 		contact: "New contact: {{name}}",
 		email: "Email to {{to}}",
 		waiting: "To send",
-		refused: "Refused",
+		refused: "Could not be sent",
+		documentMissing: "This email's document has not been issued. Try again once it is.",
 		handed: "Handed to the owner",
 		dismiss: "Got it",
 		discard: "Discard",

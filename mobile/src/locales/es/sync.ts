@@ -11,6 +11,7 @@ export const sync = {
 	stuck_one: "{{count}} envío necesita su atención",
 	stuck_other: "{{count}} envíos necesitan su atención",
 	see: "Ver",
+	stillOffline: "El servidor sigue sin responder. Se seguirá intentando solo.",
 	newRelease: "Hay una versión nueva de la aplicación.",
 	update: "Actualizar",
 	cannotStore:
@@ -50,7 +51,8 @@ export const sync = {
 		contact: "Contacto nuevo: {{name}}",
 		email: "Correo para {{to}}",
 		waiting: "Por enviar",
-		refused: "Rechazado",
+		refused: "No se pudo enviar",
+		documentMissing: "El documento de este correo no se ha emitido. Reintente cuando lo esté.",
 		handed: "Entregada a la persona dueña",
 		dismiss: "Entendido",
 		discard: "Descartar",

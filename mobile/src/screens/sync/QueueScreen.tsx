@@ -3,7 +3,6 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { QueueCard } from "@/components/sync/QueueCard";
-import { SyncPill } from "@/components/sync/SyncPill";
 import { Banner, Button, List, Screen } from "@/components/ui";
 import { useConnection } from "@/services/sync/connection";
 import { maySend } from "@/services/sync/jobs";
@@ -24,7 +23,6 @@ export function QueueScreen(): ReactNode {
 
 	return (
 		<Screen
-			actions={<SyncPill />}
 			footer={waiting.length > 0 && <Button grow label={t("queue.sendNow")} onPress={retry} />}
 			scroll={false}
 			subtitle={t("queue.subtitle")}

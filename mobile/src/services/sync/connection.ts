@@ -1,4 +1,6 @@
 import { useStore } from "zustand";
+import { toast } from "@/components/ui/prompts";
+import { i18n } from "@/lib/i18n";
 import { engine } from "./engine";
 import type { LinkStatus } from "./Link";
 
@@ -15,7 +17,10 @@ export interface Connection {
 
 const isStale = (status: LinkStatus): boolean => status === "slow" || status === "offline";
 
-const retry = (): void => engine.link.reconnect();
+async function retry(): Promise<void> {
+	engine.link.reconnect();
+	if (!(await engine.catchUp())) toast(i18n.t("sync:stillOffline"), "warning");
+}
 
 export function useConnection(): Connection {
 	const status = useStore(engine.link.state, (state) => state.status);
