@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { officialSeries } from "@pos/core/api/tax";
 import { DAY_MS } from "@pos/core/time";
 import { expect, test } from "vitest";
 import { pendingSupplierInvoices } from "../src/suppliers/pending";
@@ -231,4 +232,30 @@ test("a shop that keeps dollars converts colones at the day's rate, and says so 
 	const { response } = await respond(invoice, { answer: "accepted", addToStock: true });
 	expect(response.consecutive).toBe("00100001050000000001");
 	expect(await product(screw)).toMatchObject({ stock: 100, cost: 0.09 });
+});
+
+test("an answer given in practice does not count in production, and its goods do not enter again", async () => {
+	const { shop, owner, upload, respond, delivered, at, product } = await inbox();
+	const screw = await shop.addProduct({ internalCode: "TOR-08", stock: 0 });
+	const invoice = await upload(supplierXml());
+	await respond(invoice, { answer: "accepted", addToStock: true });
+	await delivered(invoice);
+
+	const credentials = await shop.sandbox.get(`/credentials?idNumber=${exampleCompany.idNumber}`);
+	await owner.put("/company/tax-credentials", { ...credentials, env: "production" });
+	const port = Number(new URL(shop.standIns.smtpUrl).port);
+	await owner.put("/company/mail-server", {
+		host: "127.0.0.1",
+		port,
+		security: "none",
+		username: "",
+		from: "a@example.com",
+	});
+	const lastNumbers = Object.fromEntries(officialSeries.map((series) => [series, 40]));
+	await owner.post("/company/go-live", { branch: "2", terminal: "7", lastNumbers, undoPracticeStock: true });
+
+	expect(await owner.get(at(invoice))).toMatchObject({ status: "pending", response: null });
+	await respond(invoice, { answer: "accepted", addToStock: true });
+	expect((await delivered(invoice)).response.consecutive).toBe("00200007050000000041");
+	expect(await product(screw)).toMatchObject({ stock: 100 });
 });

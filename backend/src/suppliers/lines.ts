@@ -34,8 +34,15 @@ async function loadLines(db: Db, invoiceId: string): Promise<Line[]> {
 }
 
 /** What a clerk said before, and the products whose code or barcode is on a line. */
-async function loadCandidates(db: Db, supplierId: string, lines: Line[]) {
-	const remembered = new Map<string, { productId: string | null; packSize: number }>();
+interface Candidates {
+	remembered: Map<string, Tables["supplierMatches"]>;
+	byCode: Map<string, string>;
+	byBarcode: Map<string, string>;
+	products: Map<string, StoredProduct>;
+}
+
+async function loadCandidates(db: Db, supplierId: string, lines: Line[]): Promise<Candidates> {
+	const remembered: Candidates["remembered"] = new Map();
 	const byCode = new Map<string, string>();
 	const byBarcode = new Map<string, string>();
 	for (const items of inChunks(lines.map(itemOf))) {
@@ -64,10 +71,7 @@ function toMatch(product: StoredProduct | undefined, packSize: number): Supplier
 	return { productId: id, name, internalCode, unit, unitLabel, packSize };
 }
 
-function matchOf(
-	line: Line,
-	{ remembered, byCode, byBarcode, products }: Awaited<ReturnType<typeof loadCandidates>>,
-): SupplierLine["match"] {
+function matchOf(line: Line, { remembered, byCode, byBarcode, products }: Candidates): SupplierLine["match"] {
 	if (line.purchaseId) return toMatch(products.get(line.productId ?? ""), readQuantity(line.packSize ?? 0));
 	const active = (id: string | null | undefined): StoredProduct | undefined => {
 		const product = products.get(id ?? "");

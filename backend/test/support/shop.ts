@@ -44,6 +44,7 @@ async function saveIssuedXml(settings, dir: string) {
 		.selectFrom("documentBodies")
 		.select("xml")
 		.where("xml", "is not", null)
+		.unionAll(database.read.selectFrom("receiverMessages").select("xml"))
 		.execute();
 	for (const { xml } of rows) writeFileSync(join(dir, `${randomUUID()}.xml`), unpackXml(xml));
 	await database.close();

@@ -1,1 +1,18 @@
-export const expenses = {};
+export const expenses = {
+	add: "Registrar gasto",
+	edit: "Corregir gasto",
+	total: "Total del mes",
+	emptyTitle: "No hay gastos en este mes",
+	emptyMessage: "Anote lo que paga aparte de la mercadería: alquiler, luz, fletes, salarios.",
+	date: "Fecha",
+	category: "Categoría",
+	usualCategories: "Categorías frecuentes",
+	categories: "Alquiler|Servicios|Salarios|Transporte|Mantenimiento|Impuestos",
+	amount: "Monto",
+	note: "Nota",
+	optional: "Opcional",
+	saved: "Gasto guardado",
+	removeTitle: "¿Eliminar este gasto?",
+	removeMessage: "{{category}} por {{amount}} sale del total del mes.",
+	removed: "Gasto eliminado",
+};

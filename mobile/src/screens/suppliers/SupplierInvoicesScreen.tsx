@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/ui";
+import { InvoiceDetail } from "@/components/suppliers/InvoiceDetail";
+import { InvoiceList } from "@/components/suppliers/InvoiceList";
+import type { ScreenProps } from "@/navigation/types";
 
-export function SupplierInvoicesScreen(): ReactNode {
-	const { t } = useTranslation();
-	return <Screen title={t("screens.SupplierInvoices")} />;
+export function SupplierInvoicesScreen({ route, navigation }: ScreenProps<"SupplierInvoices">): ReactNode {
+	const invoiceId = route.params?.invoiceId;
+	if (invoiceId) return <InvoiceDetail id={invoiceId} key={invoiceId} />;
+	return <InvoiceList onOpen={({ id }) => navigation.push("SupplierInvoices", { invoiceId: id })} />;
 }

@@ -2,7 +2,8 @@ import type { ScreenTable } from "@/navigation/screenTable";
 import { SupplierInvoicesScreen } from "./SupplierInvoicesScreen";
 
 export type SuppliersParams = {
-	SupplierInvoices: undefined;
+	/** The inbox, or with `invoiceId` one of its invoices. */
+	SupplierInvoices: { invoiceId?: string } | undefined;
 };
 
 export const suppliersScreens: ScreenTable<SuppliersParams> = {

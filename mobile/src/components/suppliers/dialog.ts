@@ -1,0 +1,6 @@
+import type { SupplierInvoice } from "@pos/core/api/supplier-invoices";
+
+export interface InvoiceDialogProps {
+	invoice: SupplierInvoice;
+	onClose: () => void;
+}
