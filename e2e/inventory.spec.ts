@@ -1,17 +1,13 @@
 import { readFileSync } from "node:fs";
 import { CABYS } from "../backend/test/support/shop";
 import { button, expect, expectAccessible, field, shown, test } from "./support/test";
+import { scan } from "./support/till";
 
 const radio = (page, name) => page.getByRole("radio", { name, exact: true });
 const search = (page) => page.getByRole("searchbox", { name: "Buscar producto" });
 const row = (page, name) => page.getByRole("button", { name: new RegExp(`^${name}`) });
 const remaining = (page) => page.getByTestId("stock-remaining").filter({ visible: true });
 const dialog = (page) => page.getByRole("dialog").last();
-
-async function scan(page, code) {
-	await page.keyboard.type(code);
-	await page.keyboard.press("Enter");
-}
 
 test("check 2: a product saved from the form is found in each of the three modes @both", async ({
 	shop,

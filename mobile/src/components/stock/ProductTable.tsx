@@ -14,7 +14,7 @@ import { useCompany } from "@/store/session";
 function useColumns(): Column<CatalogItem>[] {
 	const { t } = useTranslation("inventory");
 	const { currency } = useCompany();
-	// Beside the panel, a small tablet has room for three columns.
+	// A small tablet has room for three columns.
 	const roomy = useWindowDimensions().width >= screenWidths.desktop;
 	const columns: (Column<CatalogItem> | false)[] = [
 		{

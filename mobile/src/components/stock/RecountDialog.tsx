@@ -1,6 +1,5 @@
 import type { CatalogItem } from "@pos/core/api/products";
 import { recountSchema, stockRoutes } from "@pos/core/api/stock";
-import { unitSuffix } from "@pos/core/locales/units";
 import { difference } from "@pos/core/money";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -18,10 +17,10 @@ import {
 	useZodForm,
 } from "@/components/ui";
 import { api } from "@/lib/api";
-import { currentLanguage } from "@/lib/i18n";
 import { newId } from "@/lib/ids";
 import { catchUp } from "@/services/sync/catalog";
 import { DifferenceBadge } from "./count/CountLineRow";
+import { countedField } from "./count/countedField";
 import { withUnit } from "./words";
 
 /** Counts one product and corrects its stock at once. */
@@ -44,14 +43,7 @@ export function RecountDialog({ item, onClose }: { item: CatalogItem; onClose: (
 		>
 			<Text weight="medium">{item.name}</Text>
 			<Form form={form} onSubmit={submit}>
-				<FormNumber
-					autoFocus
-					form={form}
-					hint={item.held > 0 ? t("count.countedHint") : undefined}
-					label={t("count.counted")}
-					name="counted"
-					suffix={unitSuffix(item, currentLanguage())}
-				/>
+				<FormNumber {...countedField(item)} autoFocus form={form} name="counted" />
 				<Row justify="between" wrap>
 					<Text color="muted" variant="small">
 						{t("count.recorded", { quantity: withUnit(item.stock, item) })}

@@ -9,7 +9,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { shelfPriceOf } from "@/components/catalog/productFacts";
 import { WaitingCustomers } from "@/components/inquiries/WaitingCustomers";
-import { Badge, Columns, IconButton, KeyValue, Row, Skeleton, Stack, StatCard, Text } from "@/components/ui";
+import { Badge, IconButton, KeyValue, Row, Skeleton, Stack, StatCard, Text } from "@/components/ui";
 import { currentLanguage } from "@/lib/i18n";
 import { useAppNavigation } from "@/navigation/types";
 import { useCompany, useMay } from "@/store/session";
@@ -112,11 +112,11 @@ export function StockDetail({ item }: { item: CatalogItem }): ReactNode {
 	return (
 		<Stack>
 			<Heading item={item} />
-			<Columns gap="xs" minWidth={76}>
+			<Row align="stretch" wrap>
 				{!item.isService && stat("remaining", item.stock)}
 				{!item.isService && stat("held", item.held)}
 				{stat("sold", item.quantitySold)}
-			</Columns>
+			</Row>
 			<StockNotices item={item} />
 			{!item.isService && (
 				<>

@@ -4,6 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CategoryChips } from "@/components/catalog/CategoryChips";
 import { emptySearch, ProductSearchBar } from "@/components/catalog/ProductSearchBar";
@@ -19,6 +20,9 @@ import { useDebounced } from "@/lib/useDebounced";
 import type { ScreenProps } from "@/navigation/types";
 import { getCatalogItem, useCatalogSearch, useStockCounts } from "@/services/sync/catalog";
 import { useMay } from "@/store/session";
+
+/** A tablet held upright has room for the table or the panel, not both. */
+const PANEL_FROM_WIDTH = 1000;
 
 /**
  * The row in the panel: the first of each new search, once typing pauses, and then whichever is pressed. A sale
@@ -40,6 +44,7 @@ function useSelection(
 export function InventoryScreen({ route: { params }, navigation }: ScreenProps<"Inventory">): ReactNode {
 	const { t } = useTranslation(["inventory", "common"]);
 	const wide = useWide();
+	const hasPanel = useWindowDimensions().width >= PANEL_FROM_WIDTH;
 	const keepsStock = useMay("keepStock");
 	const hasProducts = useStockCounts().products > 0;
 	const [search, setSearch] = useState(emptySearch);
@@ -63,9 +68,9 @@ export function InventoryScreen({ route: { params }, navigation }: ScreenProps<"
 		({ id }: CatalogItem) => navigation.navigate("ProductStock", { productId: id }),
 		[navigation],
 	);
-	const open = wide ? ({ id }: CatalogItem) => select(id) : openPage;
+	const open = hasPanel ? ({ id }: CatalogItem) => select(id) : openPage;
 	const { onScan, unknownCode } = useProductScan((item) =>
-		wide ? showOnly(item.internalCode, null) : openPage(item),
+		hasPanel ? showOnly(item.internalCode, null) : openPage(item),
 	);
 	const add = (): void => navigation.navigate("ProductForm");
 
@@ -110,14 +115,16 @@ export function InventoryScreen({ route: { params }, navigation }: ScreenProps<"
 	);
 
 	return (
-		<Screen aside={wide && hasProducts && <StockPanel productId={selectedId} />} scroll={false}>
+		<Screen aside={hasPanel && hasProducts && <StockPanel productId={selectedId} />} scroll={false}>
 			{!wide && (
-				<Row>
-					<Text grow numberOfLines={1} role="heading" variant="title">
+				<Row justify="between" wrap>
+					<Text role="heading" variant="title">
 						{t("common:screens.Inventory")}
 					</Text>
-					<SyncPill />
-					{keeping}
+					<Row>
+						<SyncPill />
+						{keeping}
+					</Row>
 				</Row>
 			)}
 			<Row align="start">
@@ -139,7 +146,7 @@ export function InventoryScreen({ route: { params }, navigation }: ScreenProps<"
 				filters={filters}
 				onPress={open}
 				results={results}
-				selectedId={selectedId}
+				selectedId={hasPanel ? selectedId : undefined}
 			/>
 			{unknownCode}
 		</Screen>

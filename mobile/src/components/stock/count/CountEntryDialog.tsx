@@ -1,6 +1,5 @@
 import { countEntrySchema, countRoutes } from "@pos/core/api/counts";
 import type { CatalogItem } from "@pos/core/api/products";
-import { unitSuffix } from "@pos/core/locales/units";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -16,9 +15,9 @@ import {
 	useSubmit,
 	useZodForm,
 } from "@/components/ui";
-import { currentLanguage } from "@/lib/i18n";
 import { useRouteMutation, useRouteQuery } from "@/lib/routeHooks";
 import { dotted, recentMoment, withUnit } from "../words";
+import { countedField } from "./countedField";
 
 /** Notes one product in the open count. The recorded stock is not shown, so that it is not simply copied. */
 export function CountEntryDialog({ item, onClose }: { item: CatalogItem; onClose: () => void }): ReactNode {
@@ -66,14 +65,7 @@ export function CountEntryDialog({ item, onClose }: { item: CatalogItem; onClose
 				</Text>
 			</Stack>
 			<Form form={form} onSubmit={submit}>
-				<FormNumber
-					autoFocus
-					form={form}
-					hint={item.held > 0 ? t("count.countedHint") : undefined}
-					label={t("count.counted")}
-					name="counted"
-					suffix={unitSuffix(item, currentLanguage())}
-				/>
+				<FormNumber {...countedField(item)} autoFocus form={form} name="counted" />
 			</Form>
 			{earlier && (
 				<Stack gap="xs">
