@@ -1,6 +1,6 @@
 import { type Company, shopName } from "@pos/core/api/company";
 import { formatContact, isEmailContact, requestPath } from "@pos/core/inquiries/links";
-import { describeLine, inquiryWord, newsOf } from "@pos/core/inquiries/news";
+import { inquiryWord, listLines, newsOf } from "@pos/core/inquiries/news";
 import { publicUrlOf, readCompany } from "../company/company";
 import type { Context } from "../context";
 import type { Tx } from "../db/database";
@@ -26,7 +26,7 @@ export async function mailNews(context: Context, tx: Tx, record: InquiryRecord):
 	const shop = shopName(company);
 	const link = linkOf(context, company, record);
 	const { title, paragraphs } = newsOf(toCustomerRequest(record), language);
-	const products = lines.map((line) => describeLine(line, language)).join("\n");
+	const products = listLines(lines, language);
 	const signature = `${shop}\n${company.address.details} · ${formatContact(company.phone)}`;
 	await queueMail(context, tx, {
 		to: contact,

@@ -94,7 +94,16 @@ export const describeAvailability = (
 ): string =>
 	inquiryWord(quantity === 1 ? "lastOne" : availability, language, { quantity: formatQuantity(quantity) });
 
-/** The news as plain text, for WhatsApp and for mail. */
+/** Empty for a request that names no product. */
+export const listLines = (lines: InquiryLine[], language: Language): string =>
+	lines.length === 0
+		? ""
+		: [
+				inquiryWord("yourRequest", language),
+				...lines.map((line) => `• ${describeLine(line, language)}`),
+			].join("\n");
+
+/** The news as plain text, for WhatsApp. */
 export function newsMessage(
 	request: Newsworthy,
 	language: Language,
@@ -105,7 +114,7 @@ export function newsMessage(
 	return [
 		inquiryWord("greeting", language, { shop }),
 		[`${title}.`, ...paragraphs].join(" "),
-		request.lines.map((line) => `• ${describeLine(line, language)}`).join("\n"),
+		listLines(request.lines, language),
 		link && `${inquiryWord("seeRequest", language)}: ${link}`,
 	]
 		.filter(Boolean)

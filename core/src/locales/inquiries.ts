@@ -29,6 +29,7 @@ export const inquiryWords = {
 	notCarriedBody: { es: "Lo sentimos, ese producto no lo vendemos.", en: "Sorry, we don't sell that product." },
 	wordsTitle: { es: "Respondimos su consulta", en: "We have answered your question" },
 	greeting: { es: "Hola, le saluda {{shop}}.", en: "Hello from {{shop}}." },
+	yourRequest: { es: "Su solicitud:", en: "Your request:" },
 	seeRequest: { es: "Ver su solicitud", en: "See your request" },
 	whyThisMail: { es: "Recibe este correo porque alguien dejó esta dirección en una consulta a {{shop}}. No queda suscrita a nada.", en: "You get this email because this address was left with a question to {{shop}}. It is not subscribed to anything." },
 	previewShop: { es: "Vea precios y existencias al momento, pregunte o aparte para recoger.", en: "See live prices and stock, ask, or hold for pickup." },

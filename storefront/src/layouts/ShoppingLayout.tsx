@@ -22,7 +22,7 @@ export function ShoppingLayout({ children }: { children: ReactNode }): ReactNode
 			</div>
 			<section
 				aria-label={t("orderTitle")}
-				className="sticky top-4 -m-1 hidden max-h-[calc(100dvh-2rem)] w-88 shrink-0 flex-col gap-4 overflow-y-auto p-1 desktop:flex"
+				className="sticky top-4 -m-1 hidden max-h-[calc(100dvh-9rem)] w-88 shrink-0 flex-col gap-4 overflow-y-auto p-1 desktop:flex"
 			>
 				<h2 className="text-xl font-semibold">{t("orderTitle")}</h2>
 				<OrderPanel />
