@@ -1,0 +1,34 @@
+import type { Figures } from "@pos/core/api/welcome";
+import { formatMoney } from "@pos/core/format";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Columns, Section, StatCard } from "@/components/ui";
+import { useAppNavigation } from "@/navigation/types";
+import { useCompany } from "@/store/session";
+import { monthName } from "./words";
+
+const lists = [
+	["sales", "Documents"],
+	["purchases", "Purchases"],
+	["expenses", "Expenses"],
+] as const;
+
+export function MonthFigures({ month, asOf }: { month: Figures["month"]; asOf: string }): ReactNode {
+	const { t } = useTranslation("welcome");
+	const navigation = useAppNavigation();
+	const { currency } = useCompany();
+	return (
+		<Section plain title={t("month.title", { month: monthName(asOf) })}>
+			<Columns minWidth={170}>
+				{lists.map(([figure, screen]) => (
+					<StatCard
+						key={figure}
+						label={t(`month.${figure}`)}
+						onPress={() => navigation.navigate(screen)}
+						value={formatMoney(month[figure], currency)}
+					/>
+				))}
+			</Columns>
+		</Section>
+	);
+}
