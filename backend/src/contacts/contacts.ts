@@ -8,6 +8,7 @@ import type { Db, Tx } from "../db/database";
 import { storeFlag } from "../db/stored";
 import type { Tables } from "../db/tables/all";
 import { found } from "../http/errors";
+import { liftOptOut, recordOptOuts } from "./opt-outs";
 
 type ContactRow = Selectable<Tables["contacts"]>;
 
@@ -61,8 +62,9 @@ export async function createContact(tx: Tx, input: NewContact): Promise<Contact>
 }
 
 export async function updateContact(tx: Tx, id: string, changes: Partial<NewContact>): Promise<Contact> {
-	return saveContact(
-		tx,
-		parseInput(newContactSchema, { ...found(await findContact(tx.db, id)), ...changes }),
-	);
+	const before = found(await findContact(tx.db, id));
+	const after = parseInput(newContactSchema, { ...before, ...changes });
+	if (before.marketingOptIn && !after.marketingOptIn) await recordOptOuts(tx, [id]);
+	if (!before.marketingOptIn && after.marketingOptIn) await liftOptOut(tx, id, changes);
+	return saveContact(tx, after);
 }

@@ -51,7 +51,7 @@ const supplierInvoicesSchema = z.object({
 	count: z.number(),
 	/** The few that expire first. */
 	soonest: z.array(
-		z.object({ id: z.string(), supplierName: z.string(), daysLeft: z.number(), warning: z.boolean() }),
+		z.object({ id: z.string(), supplierName: z.string(), daysLeft: z.number() }),
 	),
 });
 export type PendingInvoices = z.output<typeof supplierInvoicesSchema>;

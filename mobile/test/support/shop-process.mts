@@ -18,6 +18,6 @@ process.send!({
 	url: shop.url,
 	sandboxUrl: shop.standIns.url,
 	owner: { token: shop.owner.token, user: shop.owner.user },
-	ids: { productId: product.id, documentId: sale.id, purchaseId: purchase.id, inquiryId: inquiry.id },
+	ids: { contactId: supplier.id, productId: product.id, documentId: sale.id, purchaseId: purchase.id, inquiryId: inquiry.id },
 });
 process.on("disconnect", () => shop.close().finally(() => process.exit()));

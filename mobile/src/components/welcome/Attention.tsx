@@ -1,5 +1,6 @@
 import type { PendingInvoices, Welcome } from "@pos/core/api/welcome";
 import { formatQuantity } from "@pos/core/format";
+import { isUrgent } from "@pos/core/suppliers/deadline";
 import type { Tone } from "@pos/core/tokens";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CloudOff from "lucide-react-native/icons/cloud-off";
@@ -60,16 +61,16 @@ function SupplierInvoicesRow({ count, soonest }: PendingInvoices): ReactNode {
 			icon={Inbox}
 			label={t("invoices.label")}
 			onPress={() => navigation.navigate("SupplierInvoices")}
-			tone={soonest.some(({ warning }) => warning) ? "warning" : "info"}
+			tone={soonest.some(({ daysLeft }) => isUrgent(daysLeft)) ? "warning" : "info"}
 		>
-			{soonest.map(({ id, supplierName, daysLeft, warning }) => (
+			{soonest.map(({ id, supplierName, daysLeft }) => (
 				<Row key={id} style={styles.detail}>
 					<Text color="soft" grow numberOfLines={1} variant="caption">
 						{supplierName}
 					</Text>
 					<Badge
 						label={daysLeft === 0 ? t("invoices.lastDay") : t("invoices.daysLeft", { count: daysLeft })}
-						tone={warning ? "warning" : "neutral"}
+						tone={isUrgent(daysLeft) ? "warning" : "neutral"}
 					/>
 				</Row>
 			))}
