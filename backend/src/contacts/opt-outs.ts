@@ -30,6 +30,9 @@ export async function optOutAddress(tx: Tx, email: string): Promise<void> {
 		.returning("id")
 		.execute();
 	if (cleared.length === 0) return;
-	await recordOptOuts(tx, cleared.map(({ id }) => id));
+	await recordOptOuts(
+		tx,
+		cleared.map(({ id }) => id),
+	);
 	tx.announce("contacts");
 }

@@ -30,6 +30,10 @@ export async function addressesAfter(db: Db, after: string, limit: number): Prom
 
 /** Null once nobody with this address is opted in. */
 export async function subscriberAt(db: Db, email: string): Promise<Audience["sample"]> {
-	const row = await subscribers(db).select("name").where("email", "=", email).orderBy("name").executeTakeFirst();
+	const row = await subscribers(db)
+		.select("name")
+		.where("email", "=", email)
+		.orderBy("name")
+		.executeTakeFirst();
 	return row ? { name: row.name, email } : null;
 }

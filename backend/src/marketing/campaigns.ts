@@ -38,7 +38,11 @@ export async function listCampaigns(db: Db, { cursor, limit }: PageQuery): Promi
 	return toPage(rows, limit, (row) => row.seq, toCampaign);
 }
 
-export async function listFailures(db: Db, id: string, { cursor, limit }: PageQuery): Promise<Page<CampaignFailure>> {
+export async function listFailures(
+	db: Db,
+	id: string,
+	{ cursor, limit }: PageQuery,
+): Promise<Page<CampaignFailure>> {
 	const rows = await db
 		.selectFrom("campaignFailures")
 		.select(["name", "email", "cause"])
@@ -47,7 +51,12 @@ export async function listFailures(db: Db, id: string, { cursor, limit }: PageQu
 		.orderBy("email")
 		.limit(limit + 1)
 		.execute();
-	return toPage(rows, limit, (row) => row.email, (row) => row);
+	return toPage(
+		rows,
+		limit,
+		(row) => row.email,
+		(row) => row,
+	);
 }
 
 function findRepeat({ db, now }: Tx, { id, subject, body }: Request): Promise<{ id: string } | undefined> {

@@ -61,7 +61,11 @@ async function queueNextAddresses(context: Context, progress: Progress): Promise
 	};
 }
 
-async function writeOffer(context: Context, campaignId: string, to: { name: string; email: string }): Promise<Mail> {
+async function writeOffer(
+	context: Context,
+	campaignId: string,
+	to: { name: string; email: string },
+): Promise<Mail> {
 	const campaign = await context.database.read
 		.selectFrom("campaigns")
 		.select(["subject", "body", "publicUrl"])
@@ -73,13 +77,20 @@ async function writeOffer(context: Context, campaignId: string, to: { name: stri
 	return {
 		to: to.email,
 		subject,
-		...writeLetter({ sender, paragraphs: body.split(/\n{2,}/), footer: { text: marketingText.mailFooter(sender), url } }),
+		...writeLetter({
+			sender,
+			paragraphs: body.split(/\n{2,}/),
+			footer: { text: marketingText.mailFooter(sender), url },
+		}),
 		list: { unsubscribe: url },
 		headers: { "List-Unsubscribe-Post": "List-Unsubscribe=One-Click" },
 	};
 }
 
-async function deliver(context: Context, { campaignId, email, tries }: Delivery): Promise<JobOutcome<Delivery>> {
+async function deliver(
+	context: Context,
+	{ campaignId, email, tries }: Delivery,
+): Promise<JobOutcome<Delivery>> {
 	const subscriber = await subscriberAt(context.database.read, email);
 	if (!subscriber) return { save: (tx) => countOne(tx, campaignId, "skipped") };
 	const mail = await writeOffer(context, campaignId, subscriber);
@@ -98,7 +109,10 @@ async function deliver(context: Context, { campaignId, email, tries }: Delivery)
 		}
 		return {
 			async save(tx) {
-				await tx.db.insertInto("campaignFailures").values({ campaignId, ...subscriber, cause }).execute();
+				await tx.db
+					.insertInto("campaignFailures")
+					.values({ campaignId, ...subscriber, cause })
+					.execute();
 				await countOne(tx, campaignId, "failures");
 			},
 		};

@@ -30,13 +30,23 @@ h1{font-size:24px;line-height:1.3}
 button{min-height:48px;padding:0 24px;border:0;border-radius:6px;background:${colors.brand};color:${colors.textOnBrand};font:inherit;font-weight:600;cursor:pointer}
 button:active{background:${colors.brandDeep}}`;
 
-async function page(context: Context, reply: FastifyReply, step: "ask" | "done" | "badLink"): Promise<FileReply> {
+async function page(
+	context: Context,
+	reply: FastifyReply,
+	step: "ask" | "done" | "badLink",
+): Promise<FileReply> {
 	const company = await currentCompany(context);
 	const { title, text } = marketingText[step];
-	const form = step === "ask" ? `<form method="post">${textElement("button", marketingText.ask.button)}</form>` : "";
+	const form =
+		step === "ask" ? `<form method="post">${textElement("button", marketingText.ask.button)}</form>` : "";
 	const body = `${company ? textElement("header", shopName(company)) : ""}<main>${textElement("h1", title)}${textElement("p", text)}${form}</main>`;
-	reply.status(step === "badLink" ? 404 : 200).headers({ "cache-control": "no-store", "x-robots-tag": "noindex" });
-	return { content: htmlPage({ title, language: "es", style, body }), contentType: "text/html; charset=utf-8" };
+	reply
+		.status(step === "badLink" ? 404 : 200)
+		.headers({ "cache-control": "no-store", "x-robots-tag": "noindex" });
+	return {
+		content: htmlPage({ title, language: "es", style, body }),
+		contentType: "text/html; charset=utf-8",
+	};
 }
 
 /** Not rate-limited: a mail provider posts for all its users from a few addresses, and a false token reads nothing. */

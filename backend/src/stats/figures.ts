@@ -36,7 +36,12 @@ const readDay = (db: Db, env: Environment, day: Day): Promise<SumRow[]> =>
 export const readOwnSales = async (db: Db, env: Environment, day: Day, userId: string): Promise<Sales> =>
 	salesOf((await readDay(db, env, day)).filter((row) => row.userId === userId));
 
-const readDayTotals = (db: Db, env: Environment, from: Day, to: Day): Promise<{ day: Day; amount: number }[]> =>
+const readDayTotals = (
+	db: Db,
+	env: Environment,
+	from: Day,
+	to: Day,
+): Promise<{ day: Day; amount: number }[]> =>
 	db
 		.selectFrom("dailySales")
 		.select(["day", sql<number>`cast(sum(amount) as bigint)`.as("amount")])
@@ -78,7 +83,7 @@ export async function readFigures(db: Db, env: Environment, today: Day): Promise
 	const weekStart = addDays(today, 1 - CHART_DAYS);
 	const [rows, totals, topProducts, purchases, expenses] = await Promise.all([
 		readDay(db, env, today),
-		readDayTotals(db, env, weekStart < first ? weekStart : first, today),
+		readDayTotals(db, env, weekStart.startsWith(month) ? first : weekStart, today),
 		readTopProducts(db, env, today),
 		purchasesTotal(db, month),
 		expenseTotal(db, month),

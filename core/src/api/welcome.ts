@@ -38,9 +38,7 @@ export type Figures = z.output<typeof figuresSchema>;
 
 const unsettledSchema = z.object({
 	contingency: z.number(),
-	oldest: z
-		.object({ createdAt: z.string(), dueAt: z.string(), stage: z.enum(contingencyStages) })
-		.nullable(),
+	oldest: z.object({ createdAt: z.string(), dueAt: z.string(), stage: z.enum(contingencyStages) }).nullable(),
 	error: z.number(),
 	/** Neither reissued nor cancelled. */
 	rejected: z.number(),
@@ -50,9 +48,7 @@ export type Unsettled = z.output<typeof unsettledSchema>;
 const supplierInvoicesSchema = z.object({
 	count: z.number(),
 	/** The few that expire first. */
-	soonest: z.array(
-		z.object({ id: z.string(), supplierName: z.string(), daysLeft: z.number() }),
-	),
+	soonest: z.array(z.object({ id: z.string(), supplierName: z.string(), daysLeft: z.number() })),
 });
 export type PendingInvoices = z.output<typeof supplierInvoicesSchema>;
 

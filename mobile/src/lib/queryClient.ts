@@ -21,7 +21,8 @@ export const queryClient = new QueryClient({
 /** Refetches every query whose key starts with one of the topics, or whose `meta` names one. */
 export async function refreshTopics(topics: readonly Topic[]): Promise<void> {
 	await queryClient.invalidateQueries({
-		predicate: ({ queryKey, meta }) => topics.some((topic) => topic === queryKey[0] || meta?.topics.includes(topic)),
+		predicate: ({ queryKey, meta }) =>
+			topics.some((topic) => topic === queryKey[0] || meta?.topics.includes(topic)),
 	});
 }
 

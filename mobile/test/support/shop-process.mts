@@ -13,11 +13,19 @@ const purchase = await shop.owner.post("/purchases", {
 });
 await shop.anonymous.post("/stock-inquiries", { productId: product.id, contact: "cliente@example.com" });
 const [inquiry] = (await shop.owner.get("/stock-inquiries")).items;
+const campaign = await shop.owner.post("/campaigns/send", { subject: "Oferta", body: "Hola, {name}" });
 
 process.send!({
 	url: shop.url,
 	sandboxUrl: shop.standIns.url,
 	owner: { token: shop.owner.token, user: shop.owner.user },
-	ids: { contactId: supplier.id, productId: product.id, documentId: sale.id, purchaseId: purchase.id, inquiryId: inquiry.id },
+	ids: {
+		contactId: supplier.id,
+		campaignId: campaign.id,
+		productId: product.id,
+		documentId: sale.id,
+		purchaseId: purchase.id,
+		inquiryId: inquiry.id,
+	},
 });
 process.on("disconnect", () => shop.close().finally(() => process.exit()));

@@ -22,7 +22,7 @@ export type { Ink } from "./ink";
 export { Columns, Divider, Row, Stack, useWide } from "./Layout";
 export { List, QueryList } from "./List";
 export { ListRow } from "./ListRow";
-export { MaskedField } from "./MaskedField";
+export { applyMask, MaskedField } from "./MaskedField";
 export { NumberField, QuantityStepper } from "./NumberField";
 export { PromptHost } from "./PromptHost";
 export { confirm, toast, toastError } from "./prompts";

@@ -25,7 +25,15 @@ interface CountRowProps {
 	onPress: () => void;
 }
 
-function CountRow({ icon, label, hint, count, tone, onPress, children }: PropsWithChildren<CountRowProps>): ReactNode {
+function CountRow({
+	icon,
+	label,
+	hint,
+	count,
+	tone,
+	onPress,
+	children,
+}: PropsWithChildren<CountRowProps>): ReactNode {
 	const shownTone = count > 0 ? tone : "neutral";
 	return (
 		<Touchable onPress={onPress} style={styles.row}>
@@ -94,7 +102,7 @@ export function Attention({ welcome }: { welcome: Welcome }): ReactNode {
 					hint={t(waitingInquiries > 0 ? "inquiries.waiting" : "inquiries.none")}
 					icon={MessageCircleQuestion}
 					label={t("inquiries.label")}
-					onPress={() => navigation.navigate("Inquiries", {})}
+					onPress={() => navigation.navigate("Inquiries")}
 					tone="info"
 				/>
 				<CountRow
@@ -103,7 +111,9 @@ export function Attention({ welcome }: { welcome: Welcome }): ReactNode {
 					icon={PackageOpen}
 					label={t("stock.label")}
 					onPress={() =>
-						navigation.navigate("Inventory", { stock: stock.belowMinimum === 0 && stock.out > 0 ? "out" : "low" })
+						navigation.navigate("Inventory", {
+							stock: stock.belowMinimum === 0 && stock.out > 0 ? "out" : "low",
+						})
 					}
 					tone="warning"
 				/>
@@ -131,7 +141,12 @@ const HALO = 40;
 
 const styles = StyleSheet.create((theme) => ({
 	card: { flexGrow: 1 },
-	row: { gap: theme.space.xxs, paddingVertical: theme.space.sm, borderTopWidth: 1, borderColor: theme.tones.neutral.fill },
+	row: {
+		gap: theme.space.xxs,
+		paddingVertical: theme.space.sm,
+		borderTopWidth: 1,
+		borderColor: theme.tones.neutral.fill,
+	},
 	halo: (tone: Tone) => ({
 		width: HALO,
 		height: HALO,

@@ -11,7 +11,11 @@ import { useAppNavigation } from "@/navigation/types";
 import { useCompany } from "@/store/session";
 import { ShareRow } from "./ShareRow";
 
-function Panel({ title, empty, children }: PropsWithChildren<{ title: string; empty?: string | false }>): ReactNode {
+function Panel({
+	title,
+	empty,
+	children,
+}: PropsWithChildren<{ title: string; empty?: string | false }>): ReactNode {
 	return (
 		<Card gap="xs" style={{ flexGrow: 1 }}>
 			<Text aria-level={2} role="heading" variant="subheading">
@@ -51,7 +55,12 @@ export function Breakdowns({ figures }: { figures: Figures }): ReactNode {
 			</Panel>
 			<Panel title={t("takings.title")}>
 				{takings.map(({ method, amount }) => (
-					<ShareRow among={taken} amount={amount} key={method} label={receiptWording(currentLanguage())(method)} />
+					<ShareRow
+						among={taken}
+						amount={amount}
+						key={method}
+						label={receiptWording(currentLanguage())(method)}
+					/>
 				))}
 				<Divider />
 				<KeyValue label={t("takings.total")} value={formatMoney(sum(taken), currency)} />

@@ -14,7 +14,7 @@ export function SalesCard({ title, sales }: { title: string; sales: Sales }): Re
 	const navigation = useAppNavigation();
 	const { currency } = useCompany();
 	return (
-		<Touchable onPress={() => navigation.navigate("Documents", {})} style={styles.card} testID="day-sales">
+		<Touchable onPress={() => navigation.navigate("Documents")} style={styles.card} testID="day-sales">
 			<Row>
 				<Stack gap="xxs" grow>
 					<Text color="onBrand" variant="label">

@@ -13,11 +13,10 @@ import { useCompany, useSession, useUser } from "@/store/session";
 const topics: Topic[] = ["inquiries", "purchases", "supplierInvoices", "expenses", "staff"];
 
 const keptSchema = z.object({ last: z.object({ scope: z.string(), welcome: welcomeSchema }).nullable() });
+type Kept = z.output<typeof keptSchema>;
 
 /** The last reply, for opening with no connection. */
-const kept = create<z.output<typeof keptSchema>>()(
-	persist(() => ({ last: null }), persisted("welcome", keptSchema)),
-);
+const kept = create<Kept>()(persist((): Kept => ({ last: null }), persisted("welcome", keptSchema)));
 
 useSession.subscribe(({ token }, before) => {
 	if (token !== before.token) kept.setState({ last: null });

@@ -1,5 +1,5 @@
 import { shopClock } from "@pos/core/calendar";
-import { type Day, DAY_MS, HOUR_MS, type Instant, MINUTE_MS, startOfShopDay } from "@pos/core/time";
+import { DAY_MS, type Day, HOUR_MS, type Instant, MINUTE_MS, startOfShopDay } from "@pos/core/time";
 import { i18n } from "@/lib/i18n";
 
 /** The lists of weekdays start on Monday. */

@@ -28,7 +28,11 @@ export const welcome: typeof spanish = {
 	},
 	week: { title: "Last 7 days", thousands: "{{amount}} k", millions: "{{amount}} M" },
 	top: { title: "The day's best sellers", empty: "The five products that sell most will show here." },
-	takings: { title: "Takings by payment method", total: "Total takings", onCredit: "On credit, not collected" },
+	takings: {
+		title: "Takings by payment method",
+		total: "Total takings",
+		onCredit: "On credit, not collected",
+	},
 	cashiers: { title: "Takings by person", empty: "What each person has taken will show here." },
 	month: {
 		title: "{{month}} so far",
@@ -57,8 +61,10 @@ export const welcome: typeof spanish = {
 		daysLeft_other: "{{count}} days left",
 	},
 	alerts: {
-		dueSoon: "The two business days for sending to Hacienda end on {{due}}. Check the server's connection and resend.",
-		overdue: "The two business days for sending to Hacienda ended on {{due}}. Check the server's connection and resend.",
+		dueSoon:
+			"The two business days for sending to Hacienda end on {{due}}. Check the server's connection and resend.",
+		overdue:
+			"The two business days for sending to Hacienda ended on {{due}}. Check the server's connection and resend.",
 		rejected_one: "Hacienda rejected {{count}} document. Reissue or cancel it.",
 		rejected_other: "Hacienda rejected {{count}} documents. Reissue or cancel them.",
 		error_one: "{{count}} document could not be sent. See the cause.",

@@ -1,1 +1,58 @@
-export const contacts = {};
+export const contacts = {
+	name: "Nombre",
+	id: "Identificación",
+	email: "Correo",
+	phone: "Teléfono",
+	activity: "Actividad económica",
+	notGiven: "Sin indicar",
+	search: "Nombre, cédula, correo o teléfono",
+	kind: "Tipo de contacto",
+	kinds: {
+		customer: "Clientes",
+		supplier: "Proveedores",
+	},
+	one: {
+		customer: "Cliente",
+		supplier: "Proveedor",
+	},
+	add: {
+		customer: "Nuevo cliente",
+		supplier: "Nuevo proveedor",
+	},
+	empty: {
+		customer: "Todavía no hay clientes",
+		supplier: "Todavía no hay proveedores",
+	},
+	emptyHint: {
+		customer: "Agregue un cliente para facturarle sin volver a escribir sus datos.",
+		supplier: "Agregue uno, o suba el XML de su factura y se crea solo.",
+	},
+	notFound: "Nadie coincide con la búsqueda",
+	notFoundHint: "Pruebe con una parte del nombre, o agregue el contacto.",
+	exempt: "Exonerado",
+	subscribed: "Promociones",
+	optIn: {
+		label: "Recibe promociones",
+		hint: "Actívelo solo si el cliente lo aceptó.",
+		needsEmail: "Para recibirlas necesita un correo.",
+	},
+	exemption: {
+		title: "Exoneración",
+		valid: "Vigente",
+		notValid: "No vigente",
+		number: "Número",
+		institution: "Institución",
+		removes: "Exonera",
+		pct: "{{amount}} % del IVA",
+		points: "{{amount}} puntos de la tarifa",
+		until: "Vigente hasta",
+	},
+	history: {
+		customer: "Sus documentos",
+		supplier: "Compras a este proveedor",
+	},
+	noDocuments: "Todavía no tiene documentos",
+	noDocumentsHint: "Elija a este cliente al vender, y sus documentos aparecerán aquí.",
+	noPurchases: "Todavía no hay compras",
+	noPurchasesHint: "Regístrelas en Compras, y aparecerán aquí.",
+};

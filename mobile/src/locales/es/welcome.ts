@@ -34,7 +34,11 @@ export const welcome = {
 		purchases: "Compras, sin IVA",
 		expenses: "Gastos",
 	},
-	inquiries: { label: "Consultas de clientes", waiting: "Esperan su respuesta", none: "Nadie espera respuesta" },
+	inquiries: {
+		label: "Consultas de clientes",
+		waiting: "Esperan su respuesta",
+		none: "Nadie espera respuesta",
+	},
 	stock: {
 		label: "Productos bajo el mínimo",
 		out_one: "{{count}} producto agotado",

@@ -40,7 +40,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
 					action={{ label: t("common:retry"), onPress: retry }}
 					icon={connection.online ? undefined : WifiOff}
 					message={connection.online ? errorMessage(error) : t("offline")}
-					title={welcome ? t("figuresOf", { moment: recentMoment(welcome.asOf) }) : t("common:errors.loadFailed")}
+					title={
+						welcome ? t("figuresOf", { moment: recentMoment(welcome.asOf) }) : t("common:errors.loadFailed")
+					}
 					tone="warning"
 				/>
 			)}
