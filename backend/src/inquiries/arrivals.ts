@@ -1,6 +1,6 @@
-import { availableStock } from "@pos/core/catalog/stock-level";
 import { type RawBuilder, type SqlBool, sql } from "kysely";
 import type { Context } from "../context";
+import { cachedUntil } from "../db/cached";
 import type { Db, Tx } from "../db/database";
 import { mailNews, toldByHand } from "./news";
 import { type InquiryRecord, type InquiryRow, withLines } from "./records";
@@ -56,14 +56,21 @@ export async function noticeArrivals(context: Context, productIds?: string[]): P
 }
 
 export function watchArrivals(context: Context): void {
+	const { database } = context;
+	// Nearly every change is a sale of something that nobody waits for, and must cost no query.
+	const awaitedProducts = cachedUntil(database, "inquiries", async () => {
+		const { rows } = await sql<{ productId: string }>`
+			select distinct "productId" from "inquiryLines" where waiting = 1`.execute(database.read);
+		return new Set(rows.map((row) => row.productId));
+	});
 	let checking = Promise.resolve();
 	context.catalog.onChange(({ products }) => {
-		const inStock = products
-			.filter((product) => product.isService || availableStock(product) > 0)
-			.map(({ id }) => id);
-		if (inStock.length === 0) return;
 		checking = checking
-			.then(() => noticeArrivals(context, inStock))
+			.then(async () => {
+				const awaited = await awaitedProducts();
+				const ids = products.map(({ id }) => id).filter((id) => awaited.has(id));
+				if (ids.length > 0) await noticeArrivals(context, ids);
+			})
 			.catch((err: unknown) => context.log.error({ err }, "arrival notices wait for the next sweep"));
 	});
 	context.onClose(() => checking);
