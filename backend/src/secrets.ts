@@ -1,8 +1,6 @@
 import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from "node:crypto";
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
 
-export const SECRET_KEY_FILE = "secret.key";
+export const SECRET_KEY_PATTERN = /^[0-9a-f]{64}$/i;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
@@ -13,13 +11,6 @@ export interface Secrets {
 	open(sealed: string): string;
 	/** A keyed hash: short codes and PINs cannot be guessed from a copy of the database alone. */
 	digest(text: string): string;
-}
-
-export function loadSecretKey(dataDir: string): Buffer {
-	const path = join(dataDir, SECRET_KEY_FILE);
-	if (!existsSync(path))
-		writeFileSync(path, randomBytes(32).toString("hex"), { mode: 0o600, flag: "wx", flush: true });
-	return Buffer.from(readFileSync(path, "utf8").trim(), "hex");
 }
 
 export function createSecrets(secretKey: Buffer): Secrets {

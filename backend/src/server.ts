@@ -1,17 +1,15 @@
-import { mkdirSync } from "node:fs";
 import type { AddressInfo } from "node:net";
 import type { Route } from "@pos/core/api/route";
 import { Sessions } from "./auth/sessions";
 import { CatalogMirror } from "./catalog/mirror";
 import type { Config } from "./config";
 import type { Context } from "./context";
-import { openDatabase } from "./db/database";
-import { migrate } from "./db/migrate";
 import { features } from "./features";
 import { createApp } from "./http/app";
 import { createHandle } from "./http/routing";
 import { JobRunner } from "./jobs/runner";
-import { createSecrets, loadSecretKey } from "./secrets";
+import { unlockSecrets } from "./operations/secret-key";
+import { claimShopData } from "./operations/shop-data";
 import { Workers } from "./workers/workers";
 
 export interface Server {
@@ -37,17 +35,15 @@ export async function startServer(config: Config): Promise<Server> {
 	}
 
 	try {
-		mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
-		const database = await openDatabase(config);
+		const database = await claimShopData(config);
 		onClose(() => database.close());
-		await migrate(database);
 
 		const context: Context = {
 			config,
 			clock,
 			log,
 			database,
-			secrets: createSecrets(config.secretKey ?? loadSecretKey(config.dataDir)),
+			secrets: await unlockSecrets(config, database),
 			jobs: new JobRunner(database, clock, log),
 			workers: new Workers(),
 			sessions: new Sessions(database, clock),

@@ -1,5 +1,6 @@
 #!/usr/bin/env node
-import { Problem } from "./problem";
+import { Problem } from "@pos/backend/operations/problem";
+import { explain } from "./explain";
 import { readSettings, type Settings } from "./settings";
 
 interface Command {
@@ -25,6 +26,36 @@ const commands: Record<string, Command> = {
 		does: "Print a sign-in code, for the day that mail fails",
 		run: async (settings, email) => (await import("./commands/code")).printCode(settings, email),
 	},
+	backup: {
+		takes: ["[FILE]"],
+		does: "Copy the data, to BACKUP_DIR unless a file is named. The shop may go on selling",
+		run: async (settings, file) => (await import("./commands/backup")).backUp(settings, file),
+	},
+	restore: {
+		takes: ["FILE"],
+		does: "Put a backup in place of the data, which is kept. Stop the server first",
+		run: async (settings, file) => (await import("./commands/restore")).restore(settings, file),
+	},
+	check: {
+		takes: [],
+		does: "Verify stock, numbers, documents and sums. It changes nothing",
+		run: async (settings) => (await import("./commands/check")).check(settings),
+	},
+	"move-to-postgres": {
+		takes: ["URL"],
+		does: "Copy the shop from SQLite into an empty PostgreSQL database",
+		run: async (settings, url) => (await import("./commands/move-to-postgres")).move(settings, url),
+	},
+	"new-key": {
+		takes: [],
+		does: "Go on after losing the secret key. Credentials and PINs are entered again",
+		run: async (settings) => (await import("./commands/new-key")).newKey(settings),
+	},
+	sandbox: {
+		takes: [],
+		does: "Run the sandbox alone, for several servers that practise together",
+		run: async (settings) => (await import("./commands/sandbox")).runSandbox(settings),
+	},
 };
 
 const usageOf = (name: string): string => [name, ...(commands[name]?.takes ?? [])].join(" ");
@@ -38,6 +69,7 @@ ${Object.entries(commands)
 Settings are environment variables:
   PORT, HOST              Where to listen: 4000, 127.0.0.1
   SANDBOX_PORT            The practice mailbox, Hacienda and printer: PORT + 1
+  SANDBOX_URLS            In place of a sandbox of its own: what the sandbox command prints
   DATA_DIR, BACKUP_DIR    What is stored: ./data, and backups inside it
   DATABASE_URL            PostgreSQL, in place of SQLite
   SECRET_KEY              The contents of secret.key, for servers that share a database
@@ -57,7 +89,7 @@ async function main([name = "serve", ...values]: string[]): Promise<void> {
 	await command.run(readSettings(process.env), ...values);
 }
 
-await main(process.argv.slice(2)).catch((error: unknown) => {
-	console.error(error instanceof Problem ? error.message : error);
+await main(process.argv.slice(2)).catch((error: Error) => {
+	console.error(explain(error));
 	process.exit(1);
 });

@@ -1,5 +1,6 @@
 import { join } from "node:path";
 import type { Config } from "../config";
+import { Problem } from "../operations/problem";
 import type { Db, Engine, Signal } from "./engine";
 import { openPostgres } from "./postgres";
 import { openSqlite, SQLITE_FILE } from "./sqlite";
@@ -39,7 +40,11 @@ export async function openDatabase({ dataDir, databaseUrl, clock, log }: Setting
 		await engine.subscribe(tell);
 	} catch (error) {
 		await engine.close();
-		throw error;
+		// A host with several addresses fails with a code and no message.
+		const { message, code } = error as NodeJS.ErrnoException;
+		throw new Problem(
+			`Cannot connect to PostgreSQL (${message || code}). Check that it is running, and the host, port, user, password and database in its URL.`,
+		);
 	}
 	return {
 		engine,

@@ -14,21 +14,41 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 export function openPostgres(connectionString: string, log: Logger): Engine {
-	const settings = { connectionString, types, connectionTimeoutMillis: 5000, keepAlive: true };
-	const processId = randomUUID();
+	const settings = {
+		connectionString,
+		types,
+		connectionTimeoutMillis: 5000,
+		keepAlive: true,
+		keepAliveInitialDelayMillis: 10_000,
+	};
+	let processId = randomUUID();
+	let hear: (signals: Signal[] | "all") => void = () => {};
+	let catchingUp: NodeJS.Timeout | undefined;
 	const noteLoss = (error: Error): void => log.warn({ err: error }, "lost a PostgreSQL connection");
 	let listening: pg.Client | undefined;
 	let reconnecting: NodeJS.Timeout | undefined;
 	let closed = false;
 
+	/**
+	 * A commit may have landed with no one here told of it, or a listener's read may have failed. So the listeners
+	 * look again, and under a new name this process hears that commit as another's, however late it comes.
+	 */
+	function recover(error: Error): void {
+		noteLoss(error);
+		processId = randomUUID();
+		clearTimeout(catchingUp);
+		if (!closed) catchingUp = setTimeout(() => hear("all"), RECONNECT_MS);
+	}
+
 	function connect(max: number): Db {
 		const pool = new pg.Pool({ ...settings, max });
 		// Without listeners a dropped connection would end the process. The query on it fails by itself.
-		pool.on("error", () => {}).on("connect", (client) => client.on("error", noteLoss));
+		pool.on("error", () => {}).on("connect", (client) => client.on("error", recover));
 		return new Kysely({ dialect: new PostgresDialect({ pool }) });
 	}
 
-	async function subscribe(listener: (signals: Signal[] | "all") => void): Promise<void> {
+	async function subscribe(listener: typeof hear): Promise<void> {
+		hear = listener;
 		const client = new pg.Client(settings);
 		listening = client;
 		client.on("error", noteLoss);
@@ -63,6 +83,7 @@ export function openPostgres(connectionString: string, log: Logger): Engine {
 		async close() {
 			closed = true;
 			clearTimeout(reconnecting);
+			clearTimeout(catchingUp);
 			await Promise.all([listening?.end(), reader.destroy(), writer.destroy()]);
 		},
 	};

@@ -1,23 +1,14 @@
+import { X509Certificate } from "node:crypto";
 import { currentCompany } from "@pos/backend/company/company";
 import { startServer } from "@pos/backend/server";
-import { Problem } from "../problem";
 import { startSandboxProcess } from "../sandbox-process";
 import type { Settings } from "../settings";
+import { explainPort } from "./explain-port";
 
-const explainPort =
-	(setting: string, port: number) =>
-	(error: NodeJS.ErrnoException): never => {
-		if (error.code === "EADDRINUSE")
-			throw new Problem(`Port ${port} is taken. Stop what uses it, or set ${setting} to another.`);
-		if (error.syscall === "listen")
-			throw new Problem(`Cannot listen there. Check HOST and ${setting}: ${error.message}`);
-		throw error;
-	};
-
-export async function serve({ sandboxPort, ...settings }: Settings): Promise<void> {
-	const sandbox = await startSandboxProcess(sandboxPort).catch(
-		explainPort("PORT or SANDBOX_PORT", sandboxPort),
-	);
+export async function serve({ sandboxPort, sharedSandbox, ...settings }: Settings): Promise<void> {
+	const sandbox = sharedSandbox
+		? { ...sharedSandbox, close: (): void => {} }
+		: await startSandboxProcess(sandboxPort).catch(explainPort("PORT or SANDBOX_PORT", sandboxPort));
 	const server = await startServer({ ...settings, sandbox }).catch(explainPort("PORT", settings.port));
 
 	async function closeSandboxIfLive(): Promise<boolean> {
@@ -29,6 +20,10 @@ export async function serve({ sandboxPort, ...settings }: Settings): Promise<voi
 
 	for (const signal of ["SIGINT", "SIGTERM"])
 		process.once(signal, () => server.close().then(() => process.exit(0)));
+
+	const certificateEnd = settings.tls && new X509Certificate(settings.tls.cert).validTo;
+	if (certificateEnd && Date.parse(certificateEnd) < settings.clock.now())
+		console.warn(`TLS_CERT expired on ${certificateEnd}, and devices will refuse it. Renew it and restart.`);
 
 	const url = settings.publicUrl ?? server.url;
 	console.log(

@@ -1,0 +1,4 @@
+import { serveInWorker } from "../workers/serve";
+import { copyDatabase } from "./copy-database";
+
+serveInWorker(copyDatabase);
