@@ -1,11 +1,11 @@
 import { sql } from "kysely";
 import { findCompany } from "../../company/company";
 import type { Config } from "../../config";
-import type { Database, Db } from "../../db/database";
+import type { Database } from "../../db/database";
 import { dailySums } from "./daily-sums";
 import { deliveries, numbers, signedFiles } from "./documents";
 import { balances, holds, stock } from "./stock";
-import { type Check, MAX_FAULTS } from "./subject";
+import { type Check, MAX_FAULTS, type Subject } from "./subject";
 
 export interface Finding {
 	claim: string;
@@ -13,7 +13,7 @@ export interface Finding {
 	faults: string[];
 }
 
-async function* sqliteIntegrity({ db }: { db: Db }): AsyncGenerator<string> {
+async function* sqliteIntegrity({ db }: Subject): AsyncGenerator<string> {
 	const { rows } = await sql<{ fault: string }>`
 		select integrity_check as fault from pragma_integrity_check where integrity_check <> 'ok'
 		union all select 'a row of ' || "table" || ' refers to a missing row of ' || parent from pragma_foreign_key_check

@@ -1,10 +1,11 @@
 import type { Environment } from "@pos/core/api/company";
-import type { Series } from "@pos/core/selling/numbering";
+import { type Series, seriesCodes } from "@pos/core/selling/numbering";
 import { sql } from "kysely";
 import { readCounter } from "../../db/counters";
 import { seriesCounter } from "../../db/series";
 import { deliveryJob } from "../../documents/delivery";
 import { unpackXml } from "../../documents/store";
+import { messageJob } from "../../suppliers/delivery";
 import { type SkippedNumbers, skippedSetting } from "../numbering";
 import { MAX_FAULTS, PAGE_SIZE, type Subject } from "./subject";
 
@@ -13,6 +14,17 @@ interface Numbered {
 	type: Series;
 	number: number;
 }
+
+const seriesByCode = Object.entries(seriesCodes).map(
+	([series, code]) => sql`when ${sql.lit(code)} then ${sql.lit(series)}`,
+);
+
+/** All that takes a number: documents, and answers to suppliers. */
+const numbered = sql`(
+	select env, type, number, status, cast(${deliveryJob.kind} as text) || ':' || id as "jobKey" from documents
+	union all select env, case substr(consecutive, 9, 2) ${sql.join(seriesByCode, sql` `)} end,
+		cast(substr(consecutive, 11) as bigint), delivery, cast(${messageJob.kind} as text) || ':' || id
+	from "receiverMessages") as numbered`;
 
 const nameOf = ({ env, type, number }: Numbered): string =>
 	`${env === "sandbox" ? "practice " : ""}${type} ${number}`;
@@ -30,7 +42,7 @@ export async function* numbers({ db }: Subject): AsyncGenerator<string> {
 	const { rows } = await sql<Numbered & { before: number | null; after: number | null }>`
 		select * from (
 			select env, type, number, lag(number) over series as before, lead(number) over series as after
-			from documents window series as (partition by env, type order by number)) as steps
+			from ${numbered} window series as (partition by env, type order by number)) as steps
 		where before is null or after is null or number <> before + 1
 		limit ${PAGE_SIZE + skipped.length}`.execute(db);
 	for (const { before, after, ...document } of rows) {
@@ -50,11 +62,11 @@ export async function* numbers({ db }: Subject): AsyncGenerator<string> {
 /** Practice documents that were unsettled when the shop went live stay so. */
 export async function* deliveries({ db, company }: Subject): AsyncGenerator<string> {
 	const { rows } = await sql<Numbered & { status: string }>`
-		select env, type, number, status from documents
+		select env, type, number, status from ${numbered}
 		where status <> 'accepted' and status not in ('rejected', 'draft') and env = ${company?.env ?? ""}
-			and not exists (select 1 from jobs where key = ${`${deliveryJob.kind}:`} || documents.id)
+			and not exists (select 1 from jobs where key = "jobKey")
 		limit ${MAX_FAULTS}`.execute(db);
-	for (const row of rows) yield `${nameOf(row)} is ${row.status} and has no job: resend it from Documents`;
+	for (const row of rows) yield `${nameOf(row)} is ${row.status} and has no job: resend it in the app`;
 }
 
 function isSignedFile(packed: Buffer | null, head: string): boolean {
