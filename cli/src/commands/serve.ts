@@ -1,5 +1,5 @@
 import { X509Certificate } from "node:crypto";
-import { currentCompany } from "@pos/backend/company/company";
+import { findCompany } from "@pos/backend/company/company";
 import { startServer } from "@pos/backend/server";
 import { startSandboxProcess } from "../sandbox-process";
 import type { Settings } from "../settings";
@@ -12,7 +12,8 @@ export async function serve({ sandboxPort, sharedSandbox, ...settings }: Setting
 	const server = await startServer({ ...settings, sandbox }).catch(explainPort("PORT", settings.port));
 
 	async function closeSandboxIfLive(): Promise<boolean> {
-		const isLive = (await currentCompany(server.context))?.env === "production";
+		// Not from the cache, which may hear of the change after this listener does.
+		const isLive = (await findCompany(server.context.database.read))?.env === "production";
 		if (isLive) sandbox.close();
 		return isLive;
 	}
