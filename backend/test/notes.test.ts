@@ -1,9 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { formatMoney } from "@pos/core/format";
 import { sum } from "@pos/core/money";
+import { priceBasket } from "@pos/core/selling/pricing";
 import { shopDay } from "@pos/core/time";
 import fc from "fast-check";
 import { strFromU8, unzipSync } from "fflate";
 import { expect, test } from "vitest";
+import { readPdf } from "./support/pdf";
 import { testShop } from "./support/test-shop";
 
 const one = (product, qty = 1, more = {}) => [{ productId: product.id, qty, ...more }];
@@ -115,7 +118,7 @@ test("a rejected document is reissued without moving anything again, or cancelle
 	expect(sum(rows.slice(1).map((row) => row[rows[0].indexOf("Total")]))).toBe(3390);
 });
 
-test("any basket is accepted, has one total in the API and the XML, and its refunds add up to it", async () => {
+test("any basket is accepted, has one total in core, the API, the PDF and the XML, and its refunds add up to it", async () => {
 	const shop = await testShop();
 	const products = await Promise.all(
 		[13, 13, 4, 2, 1, 0].map((taxRatePct, n) =>
@@ -132,6 +135,7 @@ test("any basket is accepted, has one total in the API and the XML, and its refu
 			shop.addContact({ exemption: { ...paper, ...terms } }),
 		),
 	);
+	const { usdToCrc } = await shop.owner.get("/rates/usd-crc");
 	const percent = fc.integer({ min: 0, max: 10_000 }).map((n) => n / 100);
 	const line = fc.record({
 		product: fc.constantFrom(...products),
@@ -157,6 +161,22 @@ test("any basket is accepted, has one total in the API and the XML, and its refu
 				shop,
 				portion((all) => all),
 				{ type: "invoice", ...fields },
+			);
+			const { highestDiscountPct, ...onScreen } = priceBasket({
+				lines: lines.map(({ product, thousandths, discountPct }) => ({
+					item: product,
+					qty: thousandths / 1000,
+					discountPct,
+				})),
+				discountPct: fields.discountPct,
+				exemption: fields.useExemption
+					? customers.find(({ id }) => id === fields.customerId).exemption
+					: null,
+				conversion: { from: "CRC", to: fields.currency, usdToCrc },
+			});
+			expect(sale).toMatchObject(onScreen);
+			expect((await readPdf(await shop.owner.get(`/documents/${sale.id}/pdf`))).text).toContain(
+				` Total ${fields.currency} ${formatMoney(onScreen.total, fields.currency).replace(/\s/g, " ")} `,
 			);
 			expect((await shop.owner.get(`/documents/${sale.id}/xml`)).toString()).toContain(
 				`<TotalComprobante>${sale.total.toFixed(5)}<`,
