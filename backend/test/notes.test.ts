@@ -6,6 +6,8 @@ import { shopDay } from "@pos/core/time";
 import fc from "fast-check";
 import { strFromU8, unzipSync } from "fflate";
 import { expect, test } from "vitest";
+import { setCounter } from "../src/db/counters";
+import { seriesCounter } from "../src/db/series";
 import { readPdf } from "./support/pdf";
 import { testShop } from "./support/test-shop";
 
@@ -116,6 +118,32 @@ test("a rejected document is reissued without moving anything again, or cancelle
 		.split("\r\n")
 		.map((row) => row.split(";"));
 	expect(sum(rows.slice(1).map((row) => row[rows[0].indexOf("Total")]))).toBe(3390);
+});
+
+test("a note whose number was already used is reissued past it, citing its sale and the rejected note", async () => {
+	const shop = await testShop();
+	const product = await shop.addProduct();
+	const sale = await sold(shop, one(product, 3));
+	await shop.reaches(await refund(shop, sale, one(product)));
+	// As if an earlier program had used number 1, and the shop had not said so.
+	await shop.context.database.write(async (tx) => {
+		await tx.db.updateTable("documents").set({ number: 0 }).where("type", "=", "creditNote").execute();
+		await setCounter(tx, seriesCounter("sandbox", "creditNote"), 0);
+	});
+	const rejected = await shop.reaches(await refund(shop, sale, one(product)), "rejected");
+
+	const reissue = (user) =>
+		user.post(`/documents/${rejected.id}/reissue`, { id: randomUUID(), lastNumber: 4120 });
+	await expect(reissue(await shop.hire("cashier"))).rejects.toMatchObject({ status: 403 });
+	const note = await shop.reaches(await reissue(shop.owner));
+	expect(note.consecutive).toBe("00100001030000004121");
+	const xml = String(await shop.owner.get(`/documents/${note.id}/xml`));
+	const citations = xml.matchAll(/<TipoDocIR>(\d+)<.*?<Numero>(\d+)<.*?<Codigo>(\d+)</g);
+	expect([...citations].map((match) => match.slice(1))).toEqual([
+		["04", sale.key, "06"],
+		["10", rejected.key, "16"],
+	]);
+	expect(await refundable(shop, sale)).toBe(1130);
 });
 
 test("any basket is accepted, has one total in core, the API, the PDF and the XML, and its refunds add up to it", async () => {

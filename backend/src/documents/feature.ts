@@ -1,6 +1,7 @@
 import { type Document, documentRoutes } from "@pos/core/api/documents";
 import { keptSaleRoutes } from "@pos/core/api/kept-sales";
 import { documentText } from "@pos/core/locales/documents";
+import { may } from "@pos/core/permissions";
 import { documentFileName } from "@pos/core/receipt/layout";
 import { Refusal } from "@pos/core/refusal";
 import { currentCompany } from "../company/company";
@@ -53,9 +54,10 @@ export const documents: Feature = ({ context, handle }) => {
 		await database.write((tx) => requestMail(tx, params.id, body.to, body.requestId));
 		return { ok: true };
 	});
-	handle(documentRoutes.reissue, ({ params, body }) =>
-		database.write((tx) => reissueDocument(context, tx, params.id, body)),
-	);
+	handle(documentRoutes.reissue, ({ params, body, user }) => {
+		if (body.lastNumber && !may(user.role, "manage")) throw new Refusal("not_allowed");
+		return database.write((tx) => reissueDocument(context, tx, params.id, body));
+	});
 	handle(documentRoutes.cancel, ({ params, user }) =>
 		database.write((tx) => cancelDocument(tx, params.id, user)),
 	);

@@ -4,12 +4,15 @@ import type { Document, documentRoutes } from "@pos/core/api/documents";
 import type { CheckedInput } from "@pos/core/api/route";
 import { documentText } from "@pos/core/locales/documents";
 import { Refusal } from "@pos/core/refusal";
+import { isNumberTaken } from "@pos/core/selling/findings";
 import { customerOn, exemptionFor } from "@pos/core/selling/terms";
 import { shopDay, toIso } from "@pos/core/time";
 import { loadProducts } from "../catalog/product-rows";
 import { readCompany } from "../company/company";
 import type { Context } from "../context";
+import { readCounter, setCounter } from "../db/counters";
 import type { Db, Tx } from "../db/database";
+import { seriesCounter } from "../db/series";
 import { found } from "../http/errors";
 import { addToDailySums } from "../stats/daily-sums";
 import { forRefundLimit, readBalance } from "./adjustments";
@@ -51,6 +54,18 @@ async function correctedSale(
 	};
 }
 
+function correctedNote({ reference, key, consecutive, createdAt }: Document): Partial<Draft["content"]> {
+	return { reference: { ...found(reference), replaces: { key: found(key), consecutive, createdAt } } };
+}
+
+/** For a shop that went live with a wrong last number. Only Hacienda's word may open a gap in a series. */
+async function skipUsedNumbers(tx: Tx, rejected: Document, lastNumber: number): Promise<void> {
+	if (!isNumberTaken(rejected.authorityMessage))
+		throw new Refusal("number_not_taken", { field: "lastNumber" });
+	const counter = seriesCounter(rejected.env, rejected.type);
+	if (lastNumber > (await readCounter(tx.db, counter))) await setCounter(tx, counter, lastNumber);
+}
+
 /** Issues the same goods and money again under a new number. Nothing moves a second time. */
 export async function reissueDocument(
 	context: Context,
@@ -83,8 +98,9 @@ export async function reissueDocument(
 					})),
 		offline: false,
 		createdAt: toIso(tx.now),
-		...(isSale && (await correctedSale(tx.db, rejected, correction))),
+		...(isSale ? await correctedSale(tx.db, rejected, correction) : correctedNote(rejected)),
 	};
+	if (correction.lastNumber) await skipUsedNumbers(tx, rejected, correction.lastNumber);
 	await resolveDocument(tx, id, "reissued");
 	return recordDocument(context, tx, company, { content, usdToCrc, warnings: [] }, rootId);
 }

@@ -1,6 +1,7 @@
 import type { Issuer } from "@pos/core/api/company";
 import type { Document, DocumentCustomer } from "@pos/core/api/documents";
 import type { IdType } from "@pos/core/api/fields";
+import { documentText } from "@pos/core/locales/documents";
 import { seriesCodes } from "@pos/core/selling/numbering";
 import { shopTimestamp } from "@pos/core/time";
 import { idTypeCodes, OTHER, referenceCodes, rootNames } from "./codes";
@@ -51,8 +52,7 @@ const receiverXml = ({ name, idType, idNumber, phone, email }: DocumentCustomer)
 			optionalTextTag("CorreoElectronico", email, 0, 160),
 	);
 
-function referenceXml({ reference }: Document): string {
-	if (!reference) return "";
+function citationXml(reference: NonNullable<Document["reference"]>): string {
 	const replaces = reference.purpose === "replacesRejected";
 	return tag(
 		"InformacionReferencia",
@@ -62,6 +62,16 @@ function referenceXml({ reference }: Document): string {
 			tag("Codigo", referenceCodes[reference.purpose]) +
 			textTag("Razon", reference.reason, 3, 180),
 	);
+}
+
+/** A reissued note cites its sale, then the rejected note. */
+function referenceXml({ reference }: Document): string {
+	if (!reference) return "";
+	const replacement = { purpose: "replacesRejected", reason: documentText.reissueReason } as const;
+	const replaced = reference.replaces
+		? citationXml({ ...reference, ...reference.replaces, ...replacement })
+		: "";
+	return citationXml(reference) + replaced;
 }
 
 /** A specific local authorisation must also be cited as a reference. */

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { currencies } from "../money";
+import { MAX_SEQUENCE } from "../selling/numbering";
 import { taxRates, units } from "../units";
 import { environments, issuerSchema } from "./company";
 import { contactSchema, exemptionSchema } from "./contacts";
@@ -41,6 +42,13 @@ export type PaymentMethod = (typeof paymentMethods)[number];
 
 /** Hacienda's limit. */
 export const MAX_LINES = 1000;
+
+/** The last number used in a series; 0 for none. */
+export const lastNumber = z
+	.number()
+	.int()
+	.min(0)
+	.max(MAX_SEQUENCE - 1);
 
 export const lineSchema = z.object({
 	productId: z.string(),
@@ -135,6 +143,8 @@ export const documentSchema = totalsSchema.extend({
 			createdAt: z.string(),
 			purpose: z.enum(["cancels", "returnsGoods", "addsCharges", "replacesRejected"]),
 			reason: z.string(),
+			/** On a reissued note, which also cites its sale: the rejected note. */
+			replaces: z.object({ key: z.string(), consecutive: z.string(), createdAt: z.string() }).optional(),
 		})
 		.nullable(),
 	status: z.enum(documentStatuses),
@@ -314,7 +324,13 @@ export const documentRoutes = {
 			"Replace a rejected document, with today's company, customer and CABYS data. Nothing moves again",
 		access: "sell",
 		params: byId,
-		body: z.object({ id, type: z.enum(["ticket", "invoice"]).optional(), customerId: id.nullish() }),
+		body: z.object({
+			id,
+			type: z.enum(["ticket", "invoice"]).optional(),
+			customerId: id.nullish(),
+			/** Owner only, after Hacienda found the number taken: moves that series forward to this one. */
+			lastNumber: lastNumber.nullish(),
+		}),
 		reply: documentSchema,
 	}),
 	cancel: route({

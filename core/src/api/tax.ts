@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { MAX_SEQUENCE } from "../selling/numbering";
 import { environments } from "./company";
+import { lastNumber } from "./documents";
 import { because, done, email, text } from "./fields";
 import { route } from "./route";
 
@@ -77,12 +77,6 @@ const digits = (length: number): z.ZodString =>
 			because("invalid_till_number", { length }),
 		)
 		.overwrite((value) => value.padStart(length, "0"));
-
-const lastNumber = z
-	.number()
-	.int()
-	.min(0)
-	.max(MAX_SEQUENCE - 1);
 
 // biome-ignore format: a list reads best in rows
 export const officialSeries = [

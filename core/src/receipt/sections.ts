@@ -70,6 +70,7 @@ const referenceFacts = (reference: NonNullable<Document["reference"]>, say: Say)
 		[say("date"), formatDateTime(reference.createdAt)],
 		[say("purpose"), say(reference.purpose)],
 		[say("reason"), reference.reason],
+		[say("replacesRejected"), reference.replaces?.consecutive],
 	);
 
 export function sectionsOf(document: Document, language: Language): Section[] {

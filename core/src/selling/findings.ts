@@ -28,14 +28,18 @@ const remediesByText: [RegExp, Remedy][] = [
 
 export interface Finding {
 	text: string;
+	/** A line with no code is a remark, such as that the document went to the test service. */
+	code: string | undefined;
 	remedy: Remedy | undefined;
 }
 
 /** Reads a document's `authorityMessage`: one finding a line, with its code in brackets at the end. */
 export const readFindings = (message: string | null): Finding[] =>
-	[...new Set(message?.split("\n"))].map((text) => ({
-		text,
-		remedy:
-			remediesByCode[/\((-\d+)\)$/.exec(text)?.[1] ?? ""] ??
-			remediesByText.find(([pattern]) => pattern.test(text))?.[1],
-	}));
+	[...new Set(message?.split("\n"))].map((text) => {
+		const code = /\((-?\d+)\)$/.exec(text)?.[1];
+		const remedy = remediesByCode[code ?? ""] ?? remediesByText.find(([pattern]) => pattern.test(text))?.[1];
+		return { text, code, remedy };
+	});
+
+export const isNumberTaken = (message: string | null): boolean =>
+	readFindings(message).some(({ remedy }) => remedy === "number");

@@ -28,6 +28,7 @@ export const documentsRefusals = {
 	not_in_sale: { status: 422, es: "Ese producto no está en el documento original.", en: "That product is not in the original document." },
 	refund_exceeds_remaining: { status: 422, es: "De «{{name}}» solo quedan {{remaining}} por devolver.", en: "Only {{remaining}} of “{{name}}” can still be returned." },
 	not_rejected: { status: 409, es: "Solo un documento rechazado y sin resolver se puede reemitir o anular.", en: "Only a rejected document that is still open can be reissued or cancelled." },
+	number_not_taken: { status: 422, es: "La numeración solo se adelanta cuando Hacienda dice que el número ya se usó.", en: "The numbering moves forward only when Hacienda says that the number was used." },
 	charges_already_refunded: { status: 409, es: "Parte de estos cargos ya se devolvió. Reemita la nota en vez de anularla.", en: "Some of these charges were already refunded. Reissue the note instead." },
 	document_id_taken: { status: 409, es: "Ese identificador ya es de otro documento.", en: "That id already belongs to another document." },
 	quote_has_no_xml: { status: 404, es: "Una proforma no es un documento de Hacienda y no tiene XML.", en: "A quote is not one of Hacienda's documents and has no XML." },

@@ -1,3 +1,4 @@
+import { documentRoutes } from "@pos/core/api/documents";
 import { keptSaleRoutes } from "@pos/core/api/kept-sales";
 import User from "lucide-react-native/icons/user";
 import { type ReactNode, useState } from "react";
@@ -8,7 +9,9 @@ import { type FormOf, FormSegmented, PickerField } from "@/components/ui";
 import { getCustomer } from "@/services/sync/lookups";
 
 /** What may be corrected on a sale that is issued a second time. */
-export const correctionSchema = keptSaleRoutes.issue.body;
+export const correctionSchema = keptSaleRoutes.issue.body.extend({
+	lastNumber: documentRoutes.reissue.body.shape.lastNumber,
+});
 
 /** Ticket or invoice, and for whom. The picker also corrects a customer's own details. */
 export function BuyerFields({ form }: { form: FormOf<typeof correctionSchema> }): ReactNode {

@@ -70,6 +70,7 @@ export function DocumentDetail(open: OpenDocument): ReactNode {
 	const record = {
 		title: t("detail.record"),
 		facts: knownFacts(
+			[t("detail.issuedBy"), document.userName],
 			[t("detail.approvedBy"), approvedBy],
 			[say("consecutive"), consecutive],
 			[say("key"), key],
@@ -98,7 +99,8 @@ export function DocumentDetail(open: OpenDocument): ReactNode {
 			{[...sectionsOf(document, currentLanguage()), record].map(({ title, facts }) => (
 				<Section key={title} plain title={title}>
 					<Stack gap="xs">
-						<Facts facts={facts} />
+						{/* Paper leaves out a seller who has no name; the record names everyone. */}
+						<Facts facts={facts.filter(({ label }) => label !== say("servedBy"))} />
 					</Stack>
 				</Section>
 			))}

@@ -9,7 +9,7 @@ import { addDays } from "@pos/core/calendar";
 import { statusWords } from "@pos/core/locales/documents";
 import { wordRefusal } from "@pos/core/refusal";
 import { type Day, shopDay } from "@pos/core/time";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Chips, Columns, DateField, Select } from "@/components/ui";
 import { currentLanguage } from "@/lib/i18n";
@@ -54,40 +54,42 @@ interface DocumentFiltersProps extends Kinds {
 	onDates: (dates: Dates) => void;
 }
 
-export function DocumentFilters({ type, status, onKinds, dates, onDates }: DocumentFiltersProps): ReactNode {
+/** The child is the search field. */
+export function DocumentFilters({
+	type,
+	status,
+	onKinds,
+	dates,
+	onDates,
+	children,
+}: PropsWithChildren<DocumentFiltersProps>): ReactNode {
 	const { t } = useTranslation(["documents", "common"]);
 	const { from, to } = daysOf(dates);
 	return (
 		<>
-			<Chips
-				label={t("filters.type")}
-				onChange={(chosen) => onKinds({ type: chosen })}
-				options={[
-					{ value: undefined, label: t("common:all") },
-					...documentTypes.map((value) => ({ value, label: t(`filters.types.${value}`) })),
-				]}
-				value={type}
-			/>
-			<Columns gap="xs" minWidth={140}>
-				<Select
-					hideLabel
-					label={t("filters.status")}
-					onChange={(chosen) => onKinds({ status: chosen })}
-					options={[
-						{ value: undefined, label: t("filters.anyStatus") },
-						...documentStatuses
-							.filter((value) => value !== "draft")
-							.map((value) => ({ value, label: statusWords[value][currentLanguage()] })),
-					]}
-					value={status}
-				/>
-				<Select
-					hideLabel
-					label={t("filters.date")}
-					onChange={(period) => onDates({ ...dates, period })}
-					options={periods.map((value) => ({ value, label: t(`filters.periods.${value}`) }))}
-					value={dates.period}
-				/>
+			<Columns minWidth={320}>
+				{children}
+				<Columns gap="xs" minWidth={140}>
+					<Select
+						hideLabel
+						label={t("filters.status")}
+						onChange={(chosen) => onKinds({ status: chosen })}
+						options={[
+							{ value: undefined, label: t("filters.anyStatus") },
+							...documentStatuses
+								.filter((value) => value !== "draft")
+								.map((value) => ({ value, label: statusWords[value][currentLanguage()] })),
+						]}
+						value={status}
+					/>
+					<Select
+						hideLabel
+						label={t("filters.date")}
+						onChange={(period) => onDates({ ...dates, period })}
+						options={periods.map((value) => ({ value, label: t(`filters.periods.${value}`) }))}
+						value={dates.period}
+					/>
+				</Columns>
 			</Columns>
 			{dates.period === "custom" && (
 				<Columns gap="xs" minWidth={140}>
@@ -105,6 +107,15 @@ export function DocumentFilters({ type, status, onKinds, dates, onDates }: Docum
 					/>
 				</Columns>
 			)}
+			<Chips
+				label={t("filters.type")}
+				onChange={(chosen) => onKinds({ type: chosen })}
+				options={[
+					{ value: undefined, label: t("common:all") },
+					...documentTypes.map((value) => ({ value, label: t(`filters.types.${value}`) })),
+				]}
+				value={type}
+			/>
 		</>
 	);
 }

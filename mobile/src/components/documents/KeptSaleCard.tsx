@@ -14,7 +14,11 @@ import { useCompany } from "@/store/session";
 const LINES_ON_CARD = 3;
 
 export function Cause({ sale: { cause } }: { sale: KeptSale }): ReactNode {
+	const { t } = useTranslation("documents");
 	const { code, details, message } = cause;
+	// These two refusals tell a cashier what to do, which is not what the owner does here.
+	if (code === "unknown_product" || code === "discount_over_limit")
+		return <Banner message={t(`kept.causes.${code}`, { percent: details?.percent })} tone="warning" />;
 	return (
 		<Banner
 			message={isRefusalCode(code) ? wordRefusal(code, details, currentLanguage()) : message}

@@ -1,9 +1,11 @@
 import { type Document, documentRoutes } from "@pos/core/api/documents";
+import { isNumberTaken } from "@pos/core/selling/findings";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Dialog, Form, Text, useSubmit, useZodForm } from "@/components/ui";
+import { Button, Dialog, Form, FormNumber, Text, useSubmit, useZodForm } from "@/components/ui";
 import { newId } from "@/lib/ids";
 import { useRouteMutation } from "@/lib/routeHooks";
+import { useMay } from "@/store/session";
 import { BuyerFields, correctionSchema } from "./BuyerFields";
 import { documentName, isSale } from "./labels";
 import type { IssuingProps } from "./NoteDialog";
@@ -14,6 +16,7 @@ export function ReissueDialog({
 	onClose,
 }: IssuingProps & { rejected: Document }): ReactNode {
 	const { t } = useTranslation("documents");
+	const maySkipNumbers = useMay("manage") && isNumberTaken(rejected.authorityMessage);
 	const [id] = useState(newId);
 	const reissue = useRouteMutation(documentRoutes.reissue, ["documents"]);
 	const form = useZodForm(
@@ -22,8 +25,10 @@ export function ReissueDialog({
 			? { type: rejected.type === "invoice" ? "invoice" : "ticket", customerId: rejected.customerId }
 			: {},
 	);
-	const submit = useSubmit(form, async ({ type, customerId }) => {
-		onIssued(await reissue.mutateAsync({ params: { id: rejected.id }, body: { id, type, customerId } }));
+	const submit = useSubmit(form, async ({ type, customerId, lastNumber }) => {
+		onIssued(
+			await reissue.mutateAsync({ params: { id: rejected.id }, body: { id, type, customerId, lastNumber } }),
+		);
 	});
 	return (
 		<Dialog
@@ -38,6 +43,14 @@ export function ReissueDialog({
 			</Text>
 			<Form form={form} guard={false}>
 				{isSale(rejected) && <BuyerFields form={form} />}
+				{maySkipNumbers && (
+					<FormNumber
+						form={form}
+						hint={t("reissue.lastNumberHint")}
+						label={t("reissue.lastNumber")}
+						name="lastNumber"
+					/>
+				)}
 			</Form>
 		</Dialog>
 	);

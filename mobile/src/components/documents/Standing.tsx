@@ -12,7 +12,6 @@ import { hasExpired, statusTones } from "./labels";
 const mendedIn: Partial<Record<Remedy, "CompanySettings" | "TaxSettings">> = {
 	address: "CompanySettings",
 	ownActivity: "CompanySettings",
-	number: "TaxSettings",
 	key: "TaxSettings",
 };
 
@@ -42,12 +41,6 @@ function FindingCard({ text, remedy }: Finding): ReactNode {
 	);
 }
 
-function Findings({ document }: { document: Document }): ReactNode {
-	return readFindings(document.authorityMessage).map((finding) => (
-		<FindingCard {...finding} key={finding.text} />
-	));
-}
-
 export function ResendButton({ id }: { id: string }): ReactNode {
 	const { t } = useTranslation("documents");
 	const resend = useRouteMutation(documentRoutes.resend, ["documents"]);
@@ -75,14 +68,23 @@ export function Standing({ document }: { document: Document }): ReactNode {
 	// The cause of an error is often this server's own, not a finding.
 	if (status === "error")
 		return <Banner message={authorityMessage ?? ""} title={t("standing.error")} tone="bad" />;
-	const warned = status === "accepted" && !!authorityMessage;
+	const findings = readFindings(authorityMessage);
+	const warned = status === "accepted" && findings.some(({ code }) => code);
 	return (
 		<Stack gap="xs">
 			<Banner
 				message={t(`standing.${warned ? "warned" : (resolution ?? status)}`, { day: "" })}
 				tone={warned ? "warning" : resolution ? "neutral" : statusTones[status]}
 			/>
-			<Findings document={document} />
+			{findings.map((finding) =>
+				status === "accepted" && !warned ? (
+					<Text color="muted" key={finding.text} variant="caption">
+						{t("standing.says", { text: finding.text })}
+					</Text>
+				) : (
+					<FindingCard {...finding} key={finding.text} />
+				),
+			)}
 		</Stack>
 	);
 }

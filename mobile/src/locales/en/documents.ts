@@ -68,6 +68,7 @@ export const documents: typeof spanish = {
 		refundable: "Can be refunded",
 		related: "Related documents",
 		record: "Record",
+		issuedBy: "Issued by",
 		approvedBy: "Approved by",
 		offline: "Sold offline",
 		saveXml: "Save the XML",
@@ -95,7 +96,8 @@ export const documents: typeof spanish = {
 		late: "It reached Hacienda late. Check that the server has a connection every day.",
 		address: "Your company's address is not the one in Hacienda's register. Correct one of the two.",
 		clock: "The date or time disagrees with Hacienda's. Correct the server's clock.",
-		number: "That number was already used, most often by your earlier program. Move the numbering forward.",
+		number:
+			"That number was already used, most often by your earlier program. The owner can move the numbering forward when reissuing.",
 		cabys: "A CABYS code is no longer in the catalogue. Correct it on the product.",
 		ownActivity: "Your company's economic activity is not in Hacienda's register. Correct the code.",
 		customerActivity: "The customer's economic activity is not valid. Correct or clear it on their record.",
@@ -108,6 +110,7 @@ export const documents: typeof spanish = {
 	},
 	quote: {
 		new: "New quote",
+		short: "Quote",
 		valid: "Valid",
 		expired: "Expired",
 		convert: "Convert to sale",
@@ -152,6 +155,8 @@ export const documents: typeof spanish = {
 	},
 	reissue: {
 		action: "Reissue",
+		lastNumber: "Last number used in your earlier program",
+		lastNumberHint: "For this type of document. The series goes on from there and cannot be moved back.",
 		title: "Reissue {{name}}",
 		hint: "It gets a new number, the same amounts, and today's company, customer and CABYS data. Nothing is charged again and no stock moves.",
 	},
@@ -168,6 +173,11 @@ export const documents: typeof spanish = {
 		hint: "They are already paid. They have no document and take no stock until you issue them.",
 		empty: "No sales to resolve",
 		emptyMessage: "A sale that was paid offline shows here if the server cannot issue it.",
+		causes: {
+			unknown_product: "One of its products no longer exists. Replace it with another.",
+			discount_over_limit:
+				"It has a discount of {{percent}} %, over the limit. By issuing it you approve that.",
+		},
 		deleted: "Deleted product",
 		replace: "Replace",
 		replaceName: "Replace {{name}}",

@@ -66,6 +66,7 @@ export const documents = {
 		refundable: "Se puede devolver",
 		related: "Documentos relacionados",
 		record: "Registro",
+		issuedBy: "Emitió",
 		approvedBy: "Aprobó",
 		offline: "Vendido sin conexión",
 		saveXml: "Guardar el XML",
@@ -93,7 +94,8 @@ export const documents = {
 		late: "Llegó tarde a Hacienda. Revise que el servidor tenga conexión todos los días.",
 		address: "La dirección de su empresa no es la que Hacienda tiene registrada. Corrija una de las dos.",
 		clock: "La fecha o la hora no coinciden con las de Hacienda. Corrija el reloj del servidor.",
-		number: "Ese consecutivo ya se usó, casi siempre en su programa anterior. Adelante la numeración.",
+		number:
+			"Ese consecutivo ya se usó, casi siempre en su programa anterior. La persona dueña puede adelantar la numeración al reemitir.",
 		cabys: "Un código CABYS ya no está en el catálogo. Corríjalo en el producto.",
 		ownActivity: "La actividad económica de su empresa no está registrada en Hacienda. Corrija el código.",
 		customerActivity: "La actividad económica del cliente no es válida. Corríjala o bórrela en su ficha.",
@@ -105,6 +107,7 @@ export const documents = {
 	},
 	quote: {
 		new: "Nueva proforma",
+		short: "Cotizar",
 		valid: "Vigente",
 		expired: "Vencida",
 		convert: "Convertir en venta",
@@ -149,6 +152,8 @@ export const documents = {
 	},
 	reissue: {
 		action: "Reemitir",
+		lastNumber: "Último número usado en su programa anterior",
+		lastNumberHint: "Para este tipo de documento. La serie sigue desde ahí y no se puede retroceder.",
 		title: "Reemitir {{name}}",
 		hint: "Sale con un número nuevo, los mismos montos y los datos de hoy de la empresa, el cliente y los códigos CABYS. No se cobra de nuevo ni cambian las existencias.",
 	},
@@ -166,6 +171,11 @@ export const documents = {
 		hint: "Ya se cobraron. No tienen documento ni rebajan existencias hasta que usted las emita.",
 		empty: "No hay ventas por resolver",
 		emptyMessage: "Aquí aparece una venta cobrada sin conexión que el servidor no puede emitir.",
+		causes: {
+			unknown_product: "Uno de los productos ya no existe. Cámbielo por otro.",
+			discount_over_limit:
+				"Lleva un descuento de {{percent}} %, sobre el límite permitido. Al emitirla usted lo aprueba.",
+		},
 		deleted: "Producto eliminado",
 		replace: "Cambiar",
 		replaceName: "Cambiar {{name}}",

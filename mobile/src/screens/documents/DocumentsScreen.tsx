@@ -87,12 +87,7 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<"Documents">)
 	const clear = { label: t("filters.clear"), onPress: clearFilters };
 	const sell = { label: t("common:screens.Sale"), onPress: () => navigation.navigate("Sale") };
 	const exportMonth = { icon: Download, label: t("export.action"), onPress: () => setExporting(true) };
-	const newQuote = {
-		icon: Plus,
-		label: t("quote.new"),
-		onPress: () => navigation.navigate("Sale", { asQuote: true }),
-	};
-	const Action = roomForTable ? Button : IconButton;
+	const ExportButton = roomForTable ? Button : IconButton;
 	const aside = panel ? (
 		<DocumentPanel id={panel.id} key={panel.id} onOpen={open} />
 	) : (
@@ -105,8 +100,13 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<"Documents">)
 		<Screen
 			actions={
 				<>
-					{mayExport && <Action {...exportMonth} variant="neutral" />}
-					<Action {...newQuote} variant="primary" />
+					{mayExport && <ExportButton {...exportMonth} variant="neutral" />}
+					<Button
+						icon={roomForTable ? Plus : undefined}
+						label={t(roomForTable ? "quote.new" : "quote.short")}
+						onPress={() => navigation.navigate("Sale", { asQuote: true })}
+						size={roomForTable ? "regular" : "small"}
+					/>
 				</>
 			}
 			aside={wide && aside}
@@ -115,14 +115,15 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<"Documents">)
 		>
 			<KeptSalesBanner />
 			<QueuedBanner />
-			<SearchField label={t("search")} maxLength={100} onChange={setTyped} value={typed} />
 			<DocumentFilters
 				dates={dates}
 				onDates={setDates}
 				onKinds={navigation.setParams}
 				status={status}
 				type={type}
-			/>
+			>
+				<SearchField label={t("search")} maxLength={100} onChange={setTyped} value={typed} />
+			</DocumentFilters>
 			{!!customerId && (
 				<Banner
 					action={clear}
