@@ -1,11 +1,12 @@
 import type { CartRow } from "@pos/core/selling/cart-pricing";
 import { checkoutObstacle } from "@pos/core/selling/checkout";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { FlashList } from "@shopify/flash-list";
 import ScanBarcode from "lucide-react-native/icons/scan-barcode";
-import { type ReactNode, useEffect, useMemo, useRef } from "react";
+import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useListFromTop } from "@/components/sale/useListFromTop";
 import type { Sale } from "@/components/sale/useSale";
 import { EmptyState, Skeleton, Stack } from "@/components/ui";
 import { errorMessage } from "@/lib/errors";
@@ -24,21 +25,16 @@ export function Order({ sale }: { sale: Sale }): ReactNode {
 	const obstacle = useTill((till) => till.blocked) ? checkoutObstacle(cart, priced, facts) : null;
 	const rows = useMemo(() => [...priced.rows].reverse(), [priced]);
 
-	// The kit's list cannot be scrolled from outside, and what was just scanned or refused must be seen.
-	const list = useRef<FlashListRef<CartRow>>(null);
-	const newest = cart.lines.at(-1);
 	const refusedField = obstacle?.details?.field;
-	useEffect(() => {
-		if (newest || refusedField) list.current?.scrollToOffset({ offset: 0, animated: false });
-	}, [newest, refusedField]);
+	const list = useListFromTop<CartRow>(refusedField ?? cart.lines.at(-1));
 
 	if (loading && rows.length > 0) return <Skeleton rows={5} />;
 	return (
 		<Stack gap="xs" grow testID="order">
 			<Stack grow>
 				<FlashList
+					{...list}
 					data={rows}
-					keyboardShouldPersistTaps="handled"
 					keyExtractor={(row) => String(row.line.key)}
 					ListEmptyComponent={
 						<EmptyState icon={ScanBarcode} message={t("order.emptyHint")} title={t("order.empty")} />
@@ -51,8 +47,6 @@ export function Order({ sale }: { sale: Sale }): ReactNode {
 							/>
 						</View>
 					}
-					maintainVisibleContentPosition={{ disabled: true }}
-					ref={list}
 					renderItem={({ item: row }) => (
 						<View style={styles.spaced}>
 							<OrderLine
