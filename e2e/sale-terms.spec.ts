@@ -167,7 +167,8 @@ test.describe("with no signing key at first", () => {
 		await shop.owner.patch(`/products/${cement.id}`, { price: 6000 });
 		const key = await shop.sandbox.get("/credentials?idNumber=3101999999");
 		await shop.owner.put("/company/tax-credentials", { ...key, env: "sandbox" });
-		await open(`sale?quoteId=${quote.id}`, { as: "cashier" });
+		await open(`documents/${quote.id}`, { as: "cashier" });
+		await button(page, "Convertir en venta").click();
 		await expect(orderLines(page)).toHaveText([/4Cemento gris₡18\s080,0020 % de descuento/]);
 		await charge(page);
 		await confirm(page);

@@ -1,34 +1,24 @@
-import { type Document, type DocumentStatus, documentRoutes } from "@pos/core/api/documents";
+import { type Document, documentRoutes } from "@pos/core/api/documents";
 import { formatDay } from "@pos/core/calendar";
 import { formatMoney } from "@pos/core/format";
-import { statusWords, warningWords } from "@pos/core/locales/documents";
+import { warningWords } from "@pos/core/locales/documents";
 import { fillIn } from "@pos/core/locales/language";
 import { receiptWording } from "@pos/core/locales/receipt";
 import { settlementOf } from "@pos/core/receipt/amounts";
 import { sequenceOf } from "@pos/core/selling/numbering";
-import type { Tone } from "@pos/core/tokens";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { StatusBadge } from "@/components/documents/labels";
 import { DocumentActions } from "@/components/printing/DocumentActions";
-import { Badge, Banner, Button, Card, Icon, KeyValue, Stack, Text } from "@/components/ui";
+import { Banner, Button, Card, Icon, KeyValue, Stack, Text } from "@/components/ui";
 import { currentLanguage } from "@/lib/i18n";
 import { useRouteQuery } from "@/lib/routeHooks";
 import { useAppNavigation } from "@/navigation/types";
 import { useQueue } from "@/services/sync/queue";
 import { dismissFinished, type FinishedSale } from "@/store/till";
 import { WarningList } from "./WarningList";
-
-const statusTones: Record<DocumentStatus, Tone> = {
-	draft: "neutral",
-	pending: "info",
-	sent: "info",
-	accepted: "good",
-	contingency: "warning",
-	rejected: "bad",
-	error: "bad",
-};
 
 function StatusNotice({ document, provisional }: { document: Document; provisional: boolean }): ReactNode {
 	const { t } = useTranslation("sale");
@@ -78,9 +68,7 @@ export function SuccessView({ sale }: { sale: FinishedSale }): ReactNode {
 								? `${say("provisional")} ${document.consecutive}`
 								: t("done.number", { kind: say(document.type), number: sequenceOf(document.consecutive) })}
 						</Text>
-						{!isQuote && (
-							<Badge dot label={statusWords[document.status][language]} tone={statusTones[document.status]} />
-						)}
+						<StatusBadge document={document} />
 					</Stack>
 					{document.change !== null && (
 						<Card align="center" gap="none" surface="cream" testID="done-change">
