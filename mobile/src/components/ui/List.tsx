@@ -72,14 +72,15 @@ export function List<Item>({
 				data={items}
 				key={grid ? numColumns : 1}
 				keyboardShouldPersistTaps="handled"
-				keyExtractor={keyOf}
+				// When a list shrinks, FlashList can still ask for a row past its new end.
+				keyExtractor={(item, index) => (item === undefined ? `gone ${index}` : keyOf(item))}
 				ListFooterComponent={loadingMore ? <Spinner /> : null}
 				ListHeaderComponent={shownTable ? null : header}
 				// New rows come in at the top and must be seen, not scrolled past.
 				maintainVisibleContentPosition={{ disabled: true }}
 				numColumns={grid ? numColumns : 1}
 				onEndReached={onEndReached}
-				renderItem={row}
+				renderItem={(info) => (info.item === undefined ? null : row(info))}
 			/>
 		</Stack>
 	);
