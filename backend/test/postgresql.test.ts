@@ -1,9 +1,12 @@
+import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
+import { join } from "node:path";
 import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
 import { fillShop } from "./support/busy-shop";
 import { createClient, listen, until } from "./support/client";
 import { faultsFound } from "./support/faults-found";
+import { findPostgres } from "./support/postgres";
 import { runCommand, variablesOf } from "./support/program";
 import { createDatabase, OWNER_EMAIL } from "./support/shop";
 import { postgresUrl, testShop } from "./support/test-shop";
@@ -107,5 +110,24 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
 		await shop.reaches(waiting);
 		expect((await shop.reaches(await shop.sell(lines))).consecutive).toMatch(/0{9}5$/);
 		expect(await faultsFound(shop.settings)).toEqual([]);
+	});
+
+	test("a shop comes back from pg_dump, and after-restore tells devices and the owner", async () => {
+		const shop = await testShop();
+		const lines = [{ productId: (await shop.addProduct()).id, qty: 1 }];
+		await shop.reaches(await shop.sell(lines));
+		const { epoch } = await shop.owner.get("/catalog/changes");
+		const run = (program, ...args) => execFileSync(join(findPostgres(), program), args);
+		const dump = join(shop.settings.dataDir, "shop.dump");
+		run("pg_dump", "--format=custom", "--file", dump, shop.settings.databaseUrl);
+
+		await shop.stop();
+		shop.settings.databaseUrl = await createDatabase(postgresUrl);
+		run("pg_restore", "--no-owner", "--dbname", shop.settings.databaseUrl, dump);
+		expect((await runCommand(["after-restore"], variablesOf(shop.settings))).code).toBe(0);
+		await shop.restart();
+		expect((await shop.owner.get("/catalog/changes")).epoch).not.toBe(epoch);
+		expect(await shop.owner.get("/backups")).toMatchObject({ folder: null, restoredAt: expect.any(String) });
+		expect((await shop.reaches(await shop.sell(lines))).consecutive).toMatch(/0{9}2$/);
 	});
 });

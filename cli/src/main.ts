@@ -36,6 +36,11 @@ const commands: Record<string, Command> = {
 		does: "Put a backup in place of the data, which is kept. Stop the server first",
 		run: async (settings, file) => (await import("./commands/restore")).restore(settings, file),
 	},
+	"after-restore": {
+		takes: [],
+		does: "Finish a restore that was made with other tools, such as pg_restore",
+		run: async (settings) => (await import("./commands/restore")).afterRestore(settings),
+	},
 	check: {
 		takes: [],
 		does: "Verify stock, numbers, documents and sums. It changes nothing",
@@ -76,6 +81,8 @@ Settings are environment variables:
   TLS_CERT, TLS_KEY       Files with which to serve HTTPS
   TRUST_PROXY             The addresses of your reverse proxies
   SMTP_URL, PUBLIC_URL    The mail server, and the address used in links and for passkeys
+  APPLE_APP_ID            For passkeys in the iOS app: the team id, a dot and the bundle id
+  ANDROID_CERT_SHA256     For passkeys in the Android app: its signing certificate's fingerprint
   LOG_LEVEL               error, warn, info or debug: warn`;
 
 async function main([name = "serve", ...values]: string[]): Promise<void> {

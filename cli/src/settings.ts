@@ -80,6 +80,15 @@ const environment = z
 		TRUST_PROXY: proxies.optional(),
 		SMTP_URL: address(/^smtps?$/, "smtps://user:password@host:465").optional(),
 		PUBLIC_URL: address(/^https?$/, "https://pos.example.com").optional(),
+		APPLE_APP_ID: z
+			.string()
+			.regex(/^[0-9A-Z]{10}\.[\w.-]+$/, "must look like ABCDE12345.cr.hardwarepos.app")
+			.optional(),
+		ANDROID_CERT_SHA256: z
+			.string()
+			.toUpperCase()
+			.regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, "must be 32 pairs of hexadecimal digits, like AB:CD:…")
+			.optional(),
 		LOG_LEVEL: z
 			.enum(["error", "warn", "info", "debug"], "must be error, warn, info or debug")
 			.default("warn"),
@@ -117,6 +126,8 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
 		trustProxy: env.TRUST_PROXY,
 		smtpUrl: env.SMTP_URL,
 		publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ""),
+		appleAppId: env.APPLE_APP_ID,
+		androidCertSha256: env.ANDROID_CERT_SHA256,
 		appDir: built("mobile"),
 		storefrontDir: built("storefront"),
 		clock: { now: Date.now },

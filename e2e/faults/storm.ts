@@ -17,9 +17,9 @@ const CATCH_UP_MS = 300_000;
 /** Each life of the server: what goes away in it, and how long it sells before the next blow. */
 function planLives(kills, seed) {
 	const away = fc.subarray(["hacienda", "mail", "postgres"]);
-	const life = fc.record({ away, ms: fc.nat(400), hangs: fc.boolean() });
+	const life = fc.record({ away, sales: fc.integer({ min: 1, max: 40 }), ms: fc.nat(100), hangs: fc.boolean() });
 	const [, ...rest] = fc.sample(life, { seed, numRuns: kills, unbiased: true });
-	return [{ away: ["hacienda", "mail", "postgres"], ms: 200, hangs: false }, ...rest];
+	return [{ away: ["hacienda", "mail", "postgres"], sales: 10, ms: 50, hangs: false }, ...rest];
 }
 
 /** Sells as a device does: the same sale again and again until the server answers it. */
@@ -39,7 +39,7 @@ async function runTill(till, { client, products, customer, tally, isOpen }) {
 		}, CATCH_UP_MS);
 		if (status === 200) tally.acknowledged.push({ ...sale, key: body.key, consecutive: body.consecutive });
 		else tally.refused.push(body);
-		await delay(20 + (turn % 5) * 20);
+		await delay((turn % 5) * 10);
 	}
 }
 
@@ -101,9 +101,9 @@ export async function runStorm({ onPostgres, kills, seed, onKill = (_count) => {
 		await shop.sandbox.put("/authority", { mode: hacienda });
 		await shop.sandbox.put("/mail", { mode: mail });
 	};
-	const nextSale = () => {
+	const moreSales = (count) => {
 		const { length } = tally.acknowledged;
-		return until(() => tally.acknowledged.length > length, 60_000);
+		return until(() => tally.acknowledged.length >= length + count, 60_000);
 	};
 	let server;
 	let open = true;
@@ -118,19 +118,19 @@ export async function runStorm({ onPostgres, kills, seed, onKill = (_count) => {
 		const selling = Promise.all(
 			clients.map((client, till) => runTill(till, { client, products, customer, tally, isOpen: () => open })),
 		);
-		for (const [count, { away, ms, hangs }] of planLives(kills, seed).entries()) {
+		for (const [count, { away, sales, ms, hangs }] of planLives(kills, seed).entries()) {
 			const outage = hangs ? "timeout" : "offline";
 			await setOutside(away.includes("hacienda") ? outage : "accept", away.includes("mail") ? "down" : "up");
 			if (count % 5 === 4) await bringJobsForward(shop);
 			server = await startProgram(variables);
-			await nextSale();
+			await moreSales(sales);
 			await delay(ms);
 			if (postgres && away.includes("postgres")) {
 				postgres.crash();
 				await delay(ms);
 				postgres.start();
 				// The same server must take up selling by itself.
-				await delay(100).then(nextSale);
+				await moreSales(TILLS + 1);
 			}
 			for (const service of away) if (postgres || service !== "postgres") tally[service]++;
 			await server.stop("SIGKILL");

@@ -13,7 +13,7 @@ import { copyDatabase } from "./copy-database";
 import { lockDataFolder } from "./folder-lock";
 import { movePast, restoredAtSetting, type SkippedNumbers } from "./numbering";
 import { Problem } from "./problem";
-import { type DataSettings, movedMarker, withShopData } from "./shop-data";
+import { type DataSettings, movedMarker } from "./shop-data";
 
 export interface Restored {
 	/** The folder that now holds the replaced data, if there was any. */
@@ -27,18 +27,29 @@ interface UsedNumbers {
 	counters: { name: string; value: number }[];
 }
 
-/** Null when the data is gone or too damaged to say. */
-const readUsedNumbers = (settings: DataSettings): Promise<UsedNumbers | null> =>
-	withShopData(settings, async ({ read }) => ({
-		companyId: (await findCompany(read))?.id,
-		counters: await read.selectFrom("counters").selectAll().where("name", "like", "series:%").execute(),
-	})).catch(() => null);
+/** Whatever version wrote the data: going back from a bad upgrade is a restore too. */
+async function readUsedNumbers(settings: DataSettings): Promise<UsedNumbers | null> {
+	if (!existsSync(join(settings.dataDir, SQLITE_FILE))) return null;
+	const { read, close } = await openDatabase(settings);
+	try {
+		return {
+			companyId: (await findCompany(read))?.id,
+			counters: await read.selectFrom("counters").selectAll().where("name", "like", "series:%").execute(),
+		};
+	} finally {
+		await close();
+	}
+}
 
-async function markRestored(tx: Tx, used: UsedNumbers | null): Promise<SkippedNumbers[]> {
+/** Makes devices sync afresh, and asks the owner about the numbering. */
+export async function markRestored(tx: Tx): Promise<void> {
 	await epochSetting.write(tx, randomUUID());
 	await restoredAtSetting.write(tx, toIso(tx.now));
 	// Any job may have run after the backup. As a second attempt, a delivery asks Hacienda before it sends.
 	await tx.db.updateTable("jobs").set({ attempts: 1 }).where("attempts", "=", 0).execute();
+}
+
+async function skipUsedNumbers(tx: Tx, used: UsedNumbers | null): Promise<SkippedNumbers[]> {
 	const skipped: SkippedNumbers[] = [];
 	if (!used || used.companyId !== (await findCompany(tx.db))?.id) return skipped;
 	for (const { name, value } of used.counters) {
@@ -53,12 +64,14 @@ async function stage(settings: DataSettings, file: string, stagingDir: string): 
 	await copyDatabase({ from: file, to: join(stagingDir, SQLITE_FILE) }).catch((error: unknown) => {
 		throw error instanceof Refusal && error.code === "backup_failed" ? notABackup : error;
 	});
-	const used = await readUsedNumbers(settings);
+	// The data in place may be too damaged to say.
+	const used = await readUsedNumbers(settings).catch(() => null);
 	const staged = await openDatabase({ ...settings, dataDir: stagingDir });
 	try {
 		if ((await schemaState(staged)) === "empty") throw notABackup;
 		await migrate(staged);
-		return await staged.write((tx) => markRestored(tx, used));
+		await staged.write(markRestored);
+		return await staged.write((tx) => skipUsedNumbers(tx, used));
 	} finally {
 		await staged.close();
 	}

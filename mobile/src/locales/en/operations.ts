@@ -24,6 +24,7 @@ export const operations: typeof spanish = {
 		title: "A backup was restored on {{date}}",
 		message:
 			"The next numbers may already be used, and Hacienda rejects repeats. Review them before you sell.",
+		open: "Review",
 		review: "Review the numbering",
 		hint: "Enter the last number used of each type: it is on the last document printed or mailed. If in doubt, enter a higher one. The numbering never goes back.",
 		numbers: "Last number used",

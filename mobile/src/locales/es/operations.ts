@@ -22,6 +22,7 @@ export const operations = {
 		title: "Se restauró un respaldo el {{date}}",
 		message:
 			"Los números siguientes pueden estar usados, y Hacienda rechaza los repetidos. Revíselos antes de vender.",
+		open: "Revisar",
 		review: "Revisar la numeración",
 		hint: "Escriba el último número usado de cada tipo: está en el último comprobante impreso o enviado. Si duda, ponga uno mayor. La numeración nunca retrocede.",
 		numbers: "Último número usado",

@@ -17,7 +17,7 @@ export function BackupAlerts(): ReactNode {
 		<>
 			{restoredAt && (
 				<Banner
-					action={{ label: t("restored.review"), onPress: () => setReviewing(true) }}
+					action={{ label: t("restored.open"), onPress: () => setReviewing(true) }}
 					message={t("restored.message")}
 					title={t("restored.title", { date: formatDateTime(restoredAt) })}
 					tone="warning"
