@@ -6,7 +6,6 @@ import { describe, expect, test } from "vitest";
 import { fillShop } from "./support/busy-shop";
 import { createClient, listen, until } from "./support/client";
 import { faultsFound } from "./support/faults-found";
-import { findPostgres } from "./support/postgres";
 import { runCommand, variablesOf } from "./support/program";
 import { createDatabase, OWNER_EMAIL } from "./support/shop";
 import { postgresUrl, testShop } from "./support/test-shop";
@@ -117,7 +116,7 @@ describe.runIf(postgresUrl)("on PostgreSQL", () => {
 		const lines = [{ productId: (await shop.addProduct()).id, qty: 1 }];
 		await shop.reaches(await shop.sell(lines));
 		const { epoch } = await shop.owner.get("/catalog/changes");
-		const run = (program, ...args) => execFileSync(join(findPostgres(), program), args);
+		const run = (program, ...args) => execFileSync(program, args);
 		const dump = join(shop.settings.dataDir, "shop.dump");
 		run("pg_dump", "--format=custom", "--file", dump, shop.settings.databaseUrl);
 

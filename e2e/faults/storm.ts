@@ -17,7 +17,12 @@ const CATCH_UP_MS = 300_000;
 /** Each life of the server: what goes away in it, and how long it sells before the next blow. */
 function planLives(kills, seed) {
 	const away = fc.subarray(["hacienda", "mail", "postgres"]);
-	const life = fc.record({ away, sales: fc.integer({ min: 1, max: 40 }), ms: fc.nat(100), hangs: fc.boolean() });
+	const life = fc.record({
+		away,
+		sales: fc.integer({ min: 1, max: 40 }),
+		ms: fc.nat(100),
+		hangs: fc.boolean(),
+	});
 	const [, ...rest] = fc.sample(life, { seed, numRuns: kills, unbiased: true });
 	return [{ away: ["hacienda", "mail", "postgres"], sales: 10, ms: 50, hangs: false }, ...rest];
 }
