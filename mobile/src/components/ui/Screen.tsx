@@ -39,7 +39,7 @@ export function ScreenHeader({ title, subtitle, actions, back }: HeaderProps): R
 	const goBack = back ?? usualBack;
 	return (
 		<Row justify="between" wrap>
-			<Row gap="xxs" style={styles.heading}>
+			<Row gap="xxs" style={styles.heading(!!goBack)}>
 				{goBack && <IconButton icon={ArrowLeft} label={t("back")} onPress={goBack} style={styles.back} />}
 				<Stack gap="none" style={styles.titles}>
 					<Text role="heading" variant="title">
@@ -175,7 +175,13 @@ const styles = StyleSheet.create((theme) => ({
 	}),
 	content: { flexGrow: 1 },
 	footer: { paddingTop: theme.space.xs },
-	heading: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minHeight: theme.sizes.control },
+	// The actions drop to their own line before a long word of the title would break.
+	heading: (withArrow: boolean) => ({
+		flexGrow: 1,
+		flexShrink: 1,
+		flexBasis: withArrow ? 200 : 160,
+		minHeight: theme.sizes.control,
+	}),
 	titles: { flexShrink: 1 },
 	back: { marginLeft: -theme.space.sm },
 	panel: {

@@ -26,7 +26,7 @@ function Panel({
 					{empty}
 				</Text>
 			) : (
-				<Stack gap="xxs">{children}</Stack>
+				<Stack gap="xs">{children}</Stack>
 			)}
 		</Card>
 	);

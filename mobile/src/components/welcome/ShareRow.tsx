@@ -29,7 +29,7 @@ export function ShareRow({ label, note, amount, among, onPress }: ShareRowProps)
 					{formatMoney(amount, currency)}
 				</Text>
 			</Row>
-			<Row>
+			<Row style={styles.measure}>
 				<View style={styles.track}>
 					<View style={styles.bar(percent)} />
 				</View>
@@ -44,7 +44,8 @@ export function ShareRow({ label, note, amount, among, onPress }: ShareRowProps)
 }
 
 const styles = StyleSheet.create((theme) => ({
-	row: { minHeight: theme.sizes.touch, gap: theme.space.xxs, justifyContent: "center" },
+	row: { minHeight: theme.sizes.touch, gap: 2, justifyContent: "center" },
+	measure: { minHeight: theme.space.md },
 	track: { flex: 1, borderRadius: 3, overflow: "hidden", backgroundColor: theme.colors.brandTint },
 	bar: (percent: number) => ({ width: `${percent}%`, height: 6, backgroundColor: theme.colors.brandMuted }),
 	note: { minWidth: 72, maxWidth: "50%" },

@@ -28,6 +28,7 @@ export function WeekChart({ week }: Pick<Figures, "week">): ReactNode {
 	const { currency } = useCompany();
 	const [width, setWidth] = useState(0);
 	const totals = week.map(({ total }) => total);
+	const highest = Math.max(...totals);
 	const slot = width / week.length;
 	const barWidth = Math.min(MAX_BAR_WIDTH, slot * 0.7);
 	const isLast = (place: number): boolean => place === week.length - 1;
@@ -44,8 +45,13 @@ export function WeekChart({ week }: Pick<Figures, "week">): ReactNode {
 				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
 				role="img"
 			>
-				<View style={styles.plot}>
-					{width > 0 && (
+				<View style={styles.plot((slot - barWidth) / 2)}>
+					{highest <= 0 && (
+						<Text align="center" color="muted" style={styles.empty} variant="small">
+							{t("week.empty")}
+						</Text>
+					)}
+					{highest > 0 && width > 0 && (
 						<BarChart
 							barBorderTopLeftRadius={4}
 							barBorderTopRightRadius={4}
@@ -61,12 +67,13 @@ export function WeekChart({ week }: Pick<Figures, "week">): ReactNode {
 							height={HEIGHT}
 							hideAxesAndRules
 							hideYAxisText
-							initialSpacing={(slot - barWidth) / 2}
-							maxValue={Math.max(...totals, 1)}
+							initialSpacing={0}
+							maxValue={highest}
 							spacing={slot - barWidth}
 							width={width}
 							yAxisExtraHeight={0}
 							yAxisLabelWidth={0}
+							yAxisThickness={0}
 						/>
 					)}
 				</View>
@@ -88,6 +95,8 @@ export function WeekChart({ week }: Pick<Figures, "week">): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	plot: { height: HEIGHT, overflow: "hidden" },
+	// The chart applies its own `initialSpacing` twice, which would put the bars beside their labels.
+	plot: (indent: number) => ({ height: HEIGHT, paddingLeft: indent, overflow: "hidden" }),
+	empty: { marginVertical: "auto" },
 	axis: { paddingTop: theme.space.xs, borderTopWidth: 1, borderColor: theme.colors.border },
 }));

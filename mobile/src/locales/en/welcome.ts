@@ -26,7 +26,12 @@ export const welcome: typeof spanish = {
 		noneYet: "There are no products yet",
 		ask: "Ask the owner or the stock clerk to add the first one.",
 	},
-	week: { title: "Last 7 days", thousands: "{{amount}} k", millions: "{{amount}} M" },
+	week: {
+		title: "Last 7 days",
+		empty: "Each day's sales will show here.",
+		thousands: "{{amount}} k",
+		millions: "{{amount}} M",
+	},
 	top: { title: "The day's best sellers", empty: "The five products that sell most will show here." },
 	takings: {
 		title: "Takings by payment method",

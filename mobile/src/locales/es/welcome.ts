@@ -24,7 +24,12 @@ export const welcome = {
 		noneYet: "Todavía no hay productos",
 		ask: "Pídale a la persona dueña o a bodega que agregue el primero.",
 	},
-	week: { title: "Últimos 7 días", thousands: "{{amount}} k", millions: "{{amount}} M" },
+	week: {
+		title: "Últimos 7 días",
+		empty: "Aquí verá las ventas de cada día.",
+		thousands: "{{amount}} k",
+		millions: "{{amount}} M",
+	},
 	top: { title: "Lo más vendido del día", empty: "Aquí verá los cinco productos que más vendan." },
 	takings: { title: "Cobrado por medio de pago", total: "Total cobrado", onCredit: "A crédito, sin cobrar" },
 	cashiers: { title: "Cobrado por persona", empty: "Aquí verá cuánto ha cobrado cada persona." },
