@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { convertAmount, sum } from "@pos/core/money";
 import { contingencyTerm } from "@pos/core/selling/contingency";
 import { DAY_MS, toIso } from "@pos/core/time";
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { readFigures } from "../src/stats/figures";
 import { readUnsettled } from "../src/stats/unsettled";
@@ -143,4 +145,38 @@ test("the two business days skip the weekend in Costa Rica", () => {
 	const stages = ["2027-01-11T18:59", "2027-01-11T19:00", "2027-01-12T19:00"].map((now) => termAt(now).stage);
 	expect(stages).toEqual(["inTime", "dueSoon", "overdue"]);
 	expect(toIso(termAt("2027-01-09T00:00").dueAt)).toBe("2027-01-13T01:00:00.000Z");
+});
+
+test("whatever is sold, the day's total, its takings and its products add up to the documents", async () => {
+	const shop = await testShop({ now: TUESDAY_NOON });
+	await shop.sandbox.put("/rates", { mode: "up", usdToCrc: 507.13 });
+	const products = [
+		await shop.addProduct({ price: 1234.567 }),
+		await shop.addProduct({ price: 95, taxRatePct: 1 }),
+	];
+	const line = fc.record({
+		productId: fc.constantFrom(...products.map(({ id }) => id)),
+		qty: fc.integer({ min: 500, max: 9000 }).map((thousandths) => thousandths / 1000),
+		discountPct: fc.nat(40),
+	});
+	const sale = fc.record({
+		lines: fc.array(line, { minLength: 1, maxLength: 3 }),
+		currency: fc.constantFrom("CRC", "USD"),
+		paymentMethod: fc.constantFrom("cash", "card", "transfer", "sinpe"),
+	});
+	const totals = [];
+	await fc.assert(
+		fc.asyncProperty(sale, async ({ lines, ...fields }) => {
+			const { total, currency, exchangeRate } = await shop.sell(lines, fields);
+			totals.push(convertAmount(total, currency, "CRC", exchangeRate));
+			const { today, takings, cashiers, topProducts } = await figuresOf(shop);
+			expect(today).toEqual({ total: sum(totals), count: totals.length });
+			expect([sum(takings.map(({ amount }) => amount)), cashiers[0].takings]).toEqual([
+				today.total,
+				today.total,
+			]);
+			expect(sum(topProducts.map(({ amount }) => amount))).toBeCloseTo(today.total, 3);
+		}),
+		{ seed: 7, numRuns: 20 },
+	);
 });
