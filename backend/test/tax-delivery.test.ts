@@ -15,6 +15,7 @@ async function delivering(options = {}) {
 	const submission = { ...sampleSubmission(key), env: "sandbox" };
 	return {
 		shop,
+		submission,
 		step: (stage = FIRST_STAGE, attempt = 1) => deliver(shop.context, submission, stage, { attempt }),
 		authority: (change) => shop.sandbox.put("/authority", change),
 		timesPosted: async () => (await shop.sandbox.get("/documents")).items[0]?.timesPosted ?? 0,
@@ -32,6 +33,12 @@ test("an outage sets contingency for 15 minutes, and the file then goes through"
 		replyXml: expect.stringContaining("MensajeHacienda"),
 		again: null,
 	});
+});
+
+test("a live document is not dropped by a server that still believes the shop is practising", async () => {
+	const { shop, submission } = await delivering();
+	const step = await deliver(shop.context, { ...submission, env: "production" }, FIRST_STAGE, { attempt: 1 });
+	expect(step.again).not.toBeNull();
 });
 
 test("after a time-out or a crash Hacienda is asked, and the file is not sent twice", async () => {

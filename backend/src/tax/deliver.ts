@@ -87,7 +87,7 @@ export async function deliver(
 	{ attempt }: Pick<JobRun, "attempt">,
 ): Promise<DeliveryStep> {
 	// What was still waiting when the shop went live was practice, and the sandbox is closed.
-	if (submission.env !== (await currentCompany(context))?.env) {
+	if (submission.env === "sandbox" && (await currentCompany(context))?.env === "production") {
 		return { status: null, message: null, replyXml: null, again: null };
 	}
 	const row = await currentCredentials(context, submission.env);
