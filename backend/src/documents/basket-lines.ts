@@ -1,6 +1,6 @@
 import type { LineRequest } from "@pos/core/api/documents";
 import { Refusal } from "@pos/core/refusal";
-import { type BasketLine, saleObstacle } from "@pos/core/selling/pricing";
+import { type BasketLine, itemKey, saleObstacle } from "@pos/core/selling/pricing";
 import { DAY_MS } from "@pos/core/time";
 import { loadProducts, type StoredProduct } from "../catalog/product-rows";
 import type { Db } from "../db/database";
@@ -8,18 +8,19 @@ import { inChunks, readAmount } from "../db/stored";
 import type { Order } from "./draft";
 
 interface PastPrice {
-	packId: string | null;
 	price: number;
 	untilTime: number;
 }
 
-/** The prices that an offline device may still have been showing, oldest first, by product. */
-async function loadPastPrices(
-	db: Db,
-	{ request, soldAt }: Order,
-	productIds: string[],
-): Promise<Map<string, PastPrice[]>> {
-	const byProduct = new Map<string, PastPrice[]>();
+/** What an offline device may still have been showing for one product or pack. */
+interface PastPrices {
+	shown?: PastPrice;
+	lowest: number;
+}
+
+async function loadPastPrices(db: Db, order: Order, productIds: string[]): Promise<Map<string, PastPrices>> {
+	const { request, soldAt } = order;
+	const byItem = new Map<string, PastPrices>();
 	for (const chunk of inChunks(productIds)) {
 		const rows = await db
 			.selectFrom("pastPrices")
@@ -30,26 +31,28 @@ async function loadPastPrices(
 			.where("untilTime", ">=", soldAt - (request.catalogVersion === undefined ? 1 : 30) * DAY_MS)
 			.orderBy("untilVersion")
 			.execute();
-		for (const row of rows) byProduct.set(row.productId, [...(byProduct.get(row.productId) ?? []), row]);
+		for (const { productId, packId, untilTime, ...row } of rows) {
+			const key = itemKey(productId, packId);
+			const past = byItem.get(key) ?? { lowest: Number.POSITIVE_INFINITY };
+			const price = readAmount(row.price);
+			if (request.catalogVersion !== undefined || untilTime >= soldAt) past.shown ??= { price, untilTime };
+			if (price > 0) past.lowest = Math.min(past.lowest, price);
+			byItem.set(key, past);
+		}
 	}
-	return byProduct;
+	return byItem;
 }
 
 /** The product as the device had it. A line that names its price is measured against the lowest one in force. */
 function asShownOffline(
 	product: StoredProduct,
 	line: LineRequest,
-	past: PastPrice[],
-	order: Order,
+	pastPrices: Map<string, PastPrices>,
 ): StoredProduct {
 	const priceOf = (packId: string | null, current: number): number => {
-		const earlier = past.filter((entry) => entry.packId === packId);
-		if (line.unitPrice !== undefined)
-			return Math.min(current, ...earlier.map((entry) => readAmount(entry.price) || current));
-		const shown = earlier.find(
-			(entry) => order.request.catalogVersion !== undefined || entry.untilTime >= order.soldAt,
-		);
-		return shown ? readAmount(shown.price) : current;
+		const past = pastPrices.get(itemKey(product.id, packId));
+		if (!past) return current;
+		return line.unitPrice === undefined ? (past.shown?.price ?? current) : Math.min(current, past.lowest);
 	};
 	const packs = product.packs.map((pack) => ({ ...pack, price: priceOf(pack.id, pack.price) }));
 	// The goods have left the shop, whatever happened to the product since.
@@ -69,7 +72,7 @@ export async function loadBasketLines(db: Db, order: Order): Promise<BasketLine[
 		const field = `lines.${place}.productId`;
 		const product = products.get(productId);
 		if (!product) throw new Refusal("unknown_product", { field, productId });
-		const item = pastPrices ? asShownOffline(product, line, pastPrices.get(productId) ?? [], order) : product;
+		const item = pastPrices ? asShownOffline(product, line, pastPrices) : product;
 		const obstacle = saleObstacle(item);
 		// A quote is no tax document, so it can wait for the CABYS code.
 		if (obstacle && !(type === "quote" && obstacle === "product_without_cabys")) {

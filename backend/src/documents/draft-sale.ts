@@ -6,6 +6,7 @@ import { warningWords } from "@pos/core/locales/documents";
 import { type Currency, MAX_AMOUNT, r2 } from "@pos/core/money";
 import { Refusal } from "@pos/core/refusal";
 import { type Basket, type PricedBasket, priceBasket } from "@pos/core/selling/pricing";
+import { isCoveredByQuote } from "@pos/core/selling/quoted-terms";
 import { customerOn, DEFAULT_QUOTE_DAYS, exemptionFor, settle } from "@pos/core/selling/terms";
 import { shopDay, toIso } from "@pos/core/time";
 import { findContact } from "../contacts/contacts";
@@ -13,7 +14,7 @@ import type { Db } from "../db/database";
 import { loadBasketLines } from "./basket-lines";
 import type { Draft, Order } from "./draft";
 import { enforceLimit } from "./limits";
-import { isCoveredByQuote, loadValidQuote, withQuotedTerms } from "./quoted-prices";
+import { loadValidQuote, withQuotedTerms } from "./quoted-prices";
 
 /** How far an offline till's exchange rate may be from the server's before the owner must look at it. */
 const RATE_TOLERANCE = 0.1;

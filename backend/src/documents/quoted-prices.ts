@@ -1,7 +1,7 @@
 import type { Document, Line } from "@pos/core/api/documents";
 import { formatDay } from "@pos/core/calendar";
 import { Refusal } from "@pos/core/refusal";
-import type { BasketLine } from "@pos/core/selling/pricing";
+import { type BasketLine, itemKey } from "@pos/core/selling/pricing";
 import { shopDay } from "@pos/core/time";
 import type { Db } from "../db/database";
 import type { Order } from "./draft";
@@ -25,20 +25,25 @@ export async function loadValidQuote(
 	return quote;
 }
 
-const itemKey = (productId: string, packId: string | null | undefined): string =>
-	`${productId} ${packId ?? ""}`;
-
-/** Gives each line the terms of its line on the quote, unless it names its own. */
+/** Gives each line the terms of a line on the quote, unless it names its own. One at the same price goes first. */
 export function withQuotedTerms(lines: BasketLine[], quote: Document): { line: BasketLine; quoted?: Line }[] {
-	const unused = new Map<string, Line[]>();
-	for (const line of quote.lines) {
-		const key = itemKey(line.productId, line.packId);
-		unused.set(key, [...(unused.get(key) ?? []), line]);
+	// Each quoted line waits in two stacks, with the earliest on top.
+	const stacks = new Map<string, Line[]>();
+	for (const line of [...quote.lines].reverse()) {
+		const item = itemKey(line.productId, line.packId);
+		for (const key of [item, `${item} ${line.unitPrice}`]) {
+			if (!stacks.get(key)?.push(line)) stacks.set(key, [line]);
+		}
+	}
+	const unused = new Set(quote.lines);
+	function takeFrom(key: string): Line | undefined {
+		let line = stacks.get(key)?.pop();
+		while (line && !unused.delete(line)) line = stacks.get(key)?.pop();
+		return line;
 	}
 	return lines.map((line) => {
-		const candidates = unused.get(itemKey(line.item.id, line.packId)) ?? [];
-		const samePrice = candidates.findIndex((candidate) => candidate.unitPrice === line.unitPrice);
-		const [quoted] = candidates.splice(Math.max(samePrice, 0), 1);
+		const item = itemKey(line.item.id, line.packId);
+		const quoted = takeFrom(`${item} ${line.unitPrice}`) ?? takeFrom(item);
 		if (!quoted) return { line };
 		const {
 			unitPrice = quoted.unitPrice,
@@ -48,13 +53,3 @@ export function withQuotedTerms(lines: BasketLine[], quote: Document): { line: B
 		return { line: { ...line, unitPrice, discountPct, description }, quoted };
 	});
 }
-
-/** The quote's own cuts were checked when it was made; they hold for the quantity quoted. */
-export const isCoveredByQuote = (priced: Line | undefined, quoted: Line | undefined): boolean =>
-	Boolean(
-		priced &&
-			quoted &&
-			priced.qty <= quoted.qty &&
-			priced.unitPrice >= quoted.unitPrice &&
-			priced.discountPct <= quoted.discountPct,
-	);

@@ -24,10 +24,11 @@ export async function moveGoods(
 		lines.flatMap((line) => movementsOf(type, line)),
 	);
 	if (type === "creditNote") return [];
+	const names = new Map(lines.map((line) => [line.productId, line.description]));
 	return [...after].flatMap(([productId, { stock, held, isService }]) => {
 		if (isService || stock >= held) return [];
 		const code = stock < 0 ? "negative_stock" : "held_stock";
-		const name = lines.find((line) => line.productId === productId)?.description;
+		const name = names.get(productId);
 		return { code, productId, message: fillIn(warningWords[code].en, { name }) };
 	});
 }

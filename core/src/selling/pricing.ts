@@ -41,6 +41,10 @@ export interface PricedBasket extends Totals {
 
 const MAX_DESCRIPTION = 200;
 
+/** Tells apart the packs of one product. */
+export const itemKey = (productId: string, packId: string | null | undefined): string =>
+	`${productId} ${packId ?? ""}`;
+
 export const isExemptionValid = (exemption: Exemption, on: Day): boolean =>
 	exemption.date <= on && (!exemption.validUntil || on <= exemption.validUntil);
 

@@ -2,7 +2,7 @@ import type { Line, LineRequest, ReturnableLine } from "../api/documents";
 import { formatQuantity } from "../format";
 import { decimal, difference, r3, sum } from "../money";
 import { Refusal } from "../refusal";
-import { lineAmounts } from "./pricing";
+import { itemKey, lineAmounts } from "./pricing";
 
 type Returned = ReturnableLine["returned"];
 export type ReturnRequest = Pick<LineRequest, "productId" | "packId" | "qty" | "refLine" | "damaged">;
@@ -42,12 +42,51 @@ function returnOf({ line, returned }: ReturnableLine, qty: number): Line {
 	};
 }
 
-function placesByProduct(returnable: readonly ReturnableLine[]): Map<string, number[]> {
-	const places = new Map<string, number[]>();
-	returnable.forEach(({ line }, place) => {
-		places.set(line.productId, [...(places.get(line.productId) ?? []), place]);
+/** A sale's lines of one product and pack, which a return that names no line takes in order. */
+interface Pool {
+	name: string;
+	sources: Source[];
+	/** The sources before this place are used up. */
+	next: number;
+	remaining: number;
+}
+
+interface Source extends ReturnableLine {
+	refLine: number;
+	pool: Pool;
+}
+
+function poolSources(returnable: readonly ReturnableLine[]): { sources: Source[]; pools: Map<string, Pool> } {
+	const pools = new Map<string, Pool>();
+	const sources = returnable.map((entry, refLine) => {
+		const key = itemKey(entry.line.productId, entry.line.packId);
+		const pool = pools.get(key) ?? { name: entry.line.description, sources: [], next: 0, remaining: 0 };
+		pools.set(key, pool);
+		const source: Source = { ...entry, refLine, pool };
+		pool.sources.push(source);
+		pool.remaining = sum([pool.remaining, remainingQty(entry)]);
+		return source;
 	});
-	return places;
+	return { sources, pools };
+}
+
+function take(source: Source, qty: number, damaged: boolean): Line {
+	const line = { ...returnOf(source, qty), refLine: source.refLine, damaged };
+	source.returned = addReturn(source.returned, line);
+	source.pool.remaining = difference(source.pool.remaining, qty);
+	return line;
+}
+
+function takeInOrder(pool: Pool, total: number, damaged: boolean): Line[] {
+	const lines: Line[] = [];
+	for (let wanted = total; wanted > 0; ) {
+		const source = pool.sources[pool.next] as Source;
+		const qty = Math.min(wanted, remainingQty(source));
+		if (qty > 0) lines.push(take(source, qty, damaged));
+		else pool.next++;
+		wanted = difference(wanted, qty);
+	}
+	return lines;
 }
 
 /** Prices returned goods as they were sold. Refuses more than what remains. */
@@ -55,35 +94,23 @@ export function priceReturn(
 	returnable: readonly ReturnableLine[],
 	requests: readonly ReturnRequest[],
 ): Line[] {
-	const state = returnable.map((entry) => ({ ...entry }));
-	const places = placesByProduct(returnable);
-	return requests.flatMap((request, position) => {
-		const sources = (places.get(request.productId) ?? []).flatMap((refLine) => {
-			const entry = state[refLine];
-			const fits =
-				request.refLine === undefined
-					? entry?.line.packId === (request.packId ?? null)
-					: request.refLine === refLine;
-			return entry && fits ? { entry, refLine } : [];
-		});
-		const name = sources[0]?.entry.line.description;
-		if (name === undefined) throw new Refusal("not_in_sale", { field: `lines.${position}.productId` });
-		const remaining = sum(sources.map(({ entry }) => remainingQty(entry)));
-		if (request.qty > remaining) {
+	const { sources, pools } = poolSources(returnable);
+	return requests.flatMap(({ productId, packId, qty, refLine, damaged = false }, position) => {
+		const named = sources[refLine ?? -1];
+		const pool =
+			refLine === undefined
+				? pools.get(itemKey(productId, packId))
+				: named?.line.productId === productId && named.pool;
+		if (!pool) throw new Refusal("not_in_sale", { field: `lines.${position}.productId` });
+		const remaining = named ? remainingQty(named) : pool.remaining;
+		if (qty > remaining) {
 			throw new Refusal("refund_exceeds_remaining", {
 				field: `lines.${position}.qty`,
-				name,
+				name: named?.line.description ?? pool.name,
 				remaining: formatQuantity(remaining),
 			});
 		}
-		let wanted = request.qty;
-		return sources.flatMap(({ entry, refLine }) => {
-			const qty = Math.min(wanted, remainingQty(entry));
-			if (qty === 0) return [];
-			const line = { ...returnOf(entry, qty), refLine, damaged: request.damaged ?? false };
-			wanted = difference(wanted, qty);
-			entry.returned = addReturn(entry.returned, line);
-			return line;
-		});
+		if (qty === 0) return [];
+		return named ? take(named, qty, damaged) : takeInOrder(pool, qty, damaged);
 	});
 }

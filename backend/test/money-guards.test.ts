@@ -1,0 +1,25 @@
+import { randomUUID } from "node:crypto";
+import { DAY_MS, HOUR_MS, MINUTE_MS, shopDay, toIso } from "@pos/core/time";
+import { expect, test } from "vitest";
+import { testShop } from "./support/test-shop";
+
+const one = (product, qty = 1, more = {}) => [{ productId: product.id, qty, ...more }];
+const refused = (call, code, details = undefined) =>
+	expect(call).rejects.toMatchObject({ code, ...(details && { details }) });
+
+test("a return takes a product's lines in order, around the ones that it names", async () => {
+	const shop = await testShop();
+	const product = await shop.addProduct();
+	const sale = await shop.reaches(await shop.sell([1, 2, 3].flatMap((qty) => one(product, qty))));
+	const refund = (lines) => shop.sell(lines, { type: "creditNote", refDocId: sale.id });
+	const named = one(product, 2, { refLine: 1 });
+	await refused(refund([...named, ...one(product, 5)]), "refund_exceeds_remaining", { remaining: "4" });
+	await refused(refund(one(product, 1, { refLine: 3 })), "not_in_sale");
+	const { lines } = await refund([...named, ...one(product, 2), ...one(product, 2)]);
+	expect(lines.map(({ refLine, qty }) => [refLine, qty])).toEqual([
+		[1, 2],
+		[0, 1],
+		[2, 1],
+		[2, 2],
+	]);
+});
