@@ -23,3 +23,21 @@ test("a return takes a product's lines in order, around the ones that it names",
 		[2, 2],
 	]);
 });
+
+test("a quote's discount needs no PIN once, and only for its own customer", async () => {
+	const shop = await testShop();
+	const [product, cashier, customer] = [
+		await shop.addProduct(),
+		await shop.hire("cashier"),
+		await shop.addContact(),
+	];
+	const quote = await shop.sell(one(product, 1, { discountPct: 50 }), {
+		type: "quote",
+		customerId: customer.id,
+	});
+	const convert = (fields = {}) => shop.sell(one(product), { refDocId: quote.id, ...fields }, cashier);
+	for (const customerId of [null, (await shop.addContact({ idNumber: "3101777777" })).id])
+		await refused(convert({ customerId }), "discount_over_limit");
+	expect(await convert()).toMatchObject({ total: 565, customerId: customer.id });
+	await refused(convert(), "discount_over_limit");
+});

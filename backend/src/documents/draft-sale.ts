@@ -6,7 +6,7 @@ import { warningWords } from "@pos/core/locales/documents";
 import { type Currency, MAX_AMOUNT, r2 } from "@pos/core/money";
 import { Refusal } from "@pos/core/refusal";
 import { type Basket, type PricedBasket, priceBasket } from "@pos/core/selling/pricing";
-import { isCoveredByQuote } from "@pos/core/selling/quoted-terms";
+import { isCoveredByQuote, quoteVouchesFor } from "@pos/core/selling/quoted-terms";
 import { customerOn, DEFAULT_QUOTE_DAYS, exemptionFor, settle } from "@pos/core/selling/terms";
 import { shopDay, toIso } from "@pos/core/time";
 import { findContact } from "../contacts/contacts";
@@ -59,6 +59,8 @@ export interface PricingTerms {
 	usdToCrc: number | null;
 	exemption: Exemption | null;
 	quote?: Document | undefined;
+	/** The quote's cuts need no new approval. */
+	vouched?: boolean;
 }
 
 export type Charges = Omit<PricedBasket, "highestDiscountPct"> & Pick<Document, "approvedBy" | "exemption">;
@@ -67,7 +69,7 @@ export type Charges = Omit<PricedBasket, "highestDiscountPct"> & Pick<Document, 
 export async function priceOrder(
 	db: Db,
 	order: Order,
-	{ currency, usdToCrc, exemption, quote }: PricingTerms,
+	{ currency, usdToCrc, exemption, quote, vouched }: PricingTerms,
 ): Promise<Charges> {
 	const { request, company } = order;
 	const requested = await loadBasketLines(db, order);
@@ -83,6 +85,7 @@ export async function priceOrder(
 
 	const { highestDiscountPct, ...amounts } = priced;
 	const unquoted =
+		vouched &&
 		matched &&
 		basket.lines.filter((_line, place) => !isCoveredByQuote(priced.lines[place], matched[place]?.quoted));
 	const upTo = unquoted ? priceBasket({ ...basket, lines: unquoted }).highestDiscountPct : highestDiscountPct;
@@ -110,13 +113,18 @@ export async function draftSale(db: Db, order: Order): Promise<Draft> {
 	const { id, type } = request;
 	const quote =
 		request.refDocId && type !== "quote" ? await loadValidQuote(db, request.refDocId, order) : undefined;
-	const contact = await loadCustomer(db, request.customerId);
+	const contact = await loadCustomer(
+		db,
+		request.customerId === undefined ? quote?.customerId : request.customerId,
+	);
 	const customer = customerOn(type, contact);
 	const exemption = request.useExemption ? exemptionFor(type, contact, shopDay(soldAt)) : null;
 	const currency = request.currency ?? quote?.currency ?? company.currency;
 	const rate = currency === "USD" || company.currency === "USD" ? chooseRate(order) : null;
 	const usdToCrc = rate?.usdToCrc ?? null;
-	const charges = await priceOrder(db, order, { currency, usdToCrc, exemption, quote });
+	const vouched =
+		quote && quoteVouchesFor({ ...quote, sold: quote.resolution !== null }, contact?.id ?? null);
+	const charges = await priceOrder(db, order, { currency, usdToCrc, exemption, quote, vouched });
 	const warnings: DocumentWarning[] = rate?.stale
 		? [{ code: "stale_rate", message: warningWords.stale_rate.en }]
 		: [];

@@ -195,7 +195,7 @@ export const documentRequestSchema = z.object({
 	cashTendered: amount.optional(),
 	/** The total that the till showed. If the server's differs, an online sale is refused. */
 	shownTotal: amount.optional(),
-	/** On a note, the sale that it adjusts. On a sale, the quote that it converts, at the quoted prices. */
+	/** On a note, the sale that it adjusts. On a sale, the quote that it converts, whose prices and customer are the defaults. */
 	refDocId: id.nullish(),
 	reason: text(180, 3).optional(),
 	validUntil: day.optional(),

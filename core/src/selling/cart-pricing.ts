@@ -10,7 +10,7 @@ import { shopDay } from "../time";
 import { attempt } from "./attempt";
 import { bindingQuoteId, type Cart, type CartLine } from "./cart";
 import { type Basket, listPriceOf, priceBasket, saleObstacle, totalsOf } from "./pricing";
-import { isCoveredByQuote } from "./quoted-terms";
+import { isCoveredByQuote, quoteVouchesFor } from "./quoted-terms";
 import { exemptionFor } from "./terms";
 
 /** big.js's code for rounding away from zero. */
@@ -109,7 +109,8 @@ export function priceCart(cart: Cart, facts: TillFacts): PricedCart {
 		currency,
 		type: cart.type,
 		discountPct: cart.discountPct,
-		honoursQuote: bindingQuoteId(cart) !== undefined,
+		honoursQuote:
+			bindingQuoteId(cart) !== undefined && !!cart.quote && quoteVouchesFor(cart.quote, cart.customerId),
 		conversion: usdToCrc ? { from, to: currency, usdToCrc } : undefined,
 	};
 	const termsKey = JSON.stringify(terms);

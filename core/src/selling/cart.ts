@@ -36,7 +36,15 @@ export const cartSchema = z.object({
 	/** Null for the company's own. */
 	currency: z.enum(currencies).nullable(),
 	typedRate: z.number().nullable(),
-	quote: z.object({ id: z.string(), number: z.number(), expired: z.boolean() }).nullable(),
+	quote: z
+		.object({
+			id: z.string(),
+			number: z.number(),
+			expired: z.boolean(),
+			sold: z.boolean(),
+			customerId: z.string().nullable(),
+		})
+		.nullable(),
 	/** The inquiry that this sale serves, and what is held for it by product. */
 	hold: z
 		.object({ id: z.string(), reference: z.string(), held: z.record(z.string(), z.number()) })
@@ -108,7 +116,13 @@ export function cartFromQuote(id: string, quote: Document, today: Day, itemOf: I
 		customerId: quote.customerId,
 		useExemption: quote.exemption !== null,
 		currency: quote.currency,
-		quote: { id: quote.id, number: sequenceOf(quote.consecutive), expired },
+		quote: {
+			id: quote.id,
+			number: sequenceOf(quote.consecutive),
+			expired,
+			sold: quote.resolution !== null,
+			customerId: quote.customerId,
+		},
 		lines: quote.lines.map(({ productId, packId, description, qty, unitPrice, discountPct }, key) => ({
 			key,
 			productId,
