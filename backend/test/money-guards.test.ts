@@ -41,3 +41,30 @@ test("a quote's discount needs no PIN once, and only for its own customer", asyn
 	expect(await convert()).toMatchObject({ total: 565, customerId: customer.id });
 	await refused(convert(), "discount_over_limit");
 });
+
+test("a reissue and a debit note never cite one exemption with the amounts of another", async () => {
+	const shop = await testShop();
+	const lines = one(await shop.addProduct());
+	const exemption = { docType: "04", number: "AL-1", institution: "01", date: "2020-01-01", points: 13 };
+	const { id: customerId } = await shop.addContact({ exemption });
+	const amend = (changes) =>
+		shop.owner.patch(`/contacts/${customerId}`, { exemption: { ...exemption, ...changes } });
+	await shop.sandbox.put("/authority", { mode: "reject" });
+	const { id } = await shop.reaches(
+		await shop.sell(lines, { type: "invoice", customerId, useExemption: true }),
+		"rejected",
+	);
+	await shop.sandbox.put("/authority", { mode: "accept" });
+	const reissue = () => shop.owner.post(`/documents/${id}/reissue`, { id: randomUUID() });
+	for (const changes of [{ points: 9 }, { cabys: ["1111111111111"] }]) {
+		await amend(changes);
+		await refused(reissue(), "exemption_changes_amounts");
+	}
+	await amend({ number: "AL-2" });
+	const sale = await shop.reaches(await reissue());
+	const debit = () =>
+		shop.sell(lines, { type: "debitNote", refDocId: sale.id, reason: "Flete", useExemption: true });
+	expect(await debit()).toMatchObject({ exemption: { number: "AL-2" }, taxTotal: 0 });
+	await amend({ number: "AL-3" });
+	await refused(debit(), "exemption_not_the_sales");
+});

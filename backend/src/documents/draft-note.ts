@@ -4,7 +4,7 @@ import { sum } from "@pos/core/money";
 import { Refusal } from "@pos/core/refusal";
 import { totalsOf } from "@pos/core/selling/pricing";
 import { priceReturn } from "@pos/core/selling/returns";
-import { exemptionFor, settle } from "@pos/core/selling/terms";
+import { exemptionFor, exemptionOfSale, settle } from "@pos/core/selling/terms";
 import { shopDay, toIso } from "@pos/core/time";
 import type { Db } from "../db/database";
 import { forRefundLimit, readBalance } from "./adjustments";
@@ -66,9 +66,11 @@ async function priceDebit(
 	if (!reason) throw new Refusal("reason_missing", { field: "reason" });
 	// Charges are exempt only under the sale's own exemption, which a later credit note will cite.
 	if (useExemption && !sale.exemption) throw new Refusal("exemption_missing", { field: "useExemption" });
-	const exemption = useExemption
+	const onRecord = useExemption
 		? exemptionFor(sale.type, await loadCustomer(db, sale.customerId), shopDay(order.soldAt))
 		: null;
+	const exemption = exemptionOfSale(sale, onRecord);
+	if (onRecord && !exemption) throw new Refusal("exemption_not_the_sales", { field: "useExemption" });
 	return {
 		...(await priceOrder(db, order, { currency: sale.currency, usdToCrc, exemption })),
 		purpose: "addsCharges",

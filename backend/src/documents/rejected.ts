@@ -1,10 +1,11 @@
 import type { User } from "@pos/core/api/access";
 import type { Company } from "@pos/core/api/company";
-import type { Document, documentRoutes } from "@pos/core/api/documents";
+import type { Document, documentRoutes, Line } from "@pos/core/api/documents";
 import type { CheckedInput } from "@pos/core/api/route";
 import { documentText } from "@pos/core/locales/documents";
 import { Refusal } from "@pos/core/refusal";
 import { isNumberTaken } from "@pos/core/selling/findings";
+import { exemptPointsOf } from "@pos/core/selling/pricing";
 import { customerOn, exemptionFor } from "@pos/core/selling/terms";
 import { shopDay, toIso } from "@pos/core/time";
 import { loadProducts } from "../catalog/product-rows";
@@ -35,6 +36,7 @@ function requireOpenRejection({ status, resolution, env }: Document, company: Co
 async function correctedSale(
 	db: Db,
 	rejected: Document,
+	lines: Line[],
 	correction: Correction,
 ): Promise<Partial<Draft["content"]>> {
 	const type = correction.type ?? rejected.type;
@@ -43,12 +45,16 @@ async function correctedSale(
 		correction.customerId === undefined ? rejected.customerId : correction.customerId,
 	);
 	if (type === "ticket" && rejected.creditDays) throw new Refusal("credit_needs_invoice", { field: "type" });
+	const customer = customerOn(type, contact);
+	const exemption = rejected.exemption && exemptionFor(type, contact, shopDay(rejected.createdAt));
+	// The money has moved, so the exemption that is cited must give the very amounts that were charged.
+	if (exemption && lines.some((line) => exemptPointsOf(line, exemption) !== line.exemptPoints))
+		throw new Refusal("exemption_changes_amounts");
 	return {
 		type,
 		customerId: contact?.id ?? null,
-		customer: customerOn(type, contact),
-		exemption:
-			rejected.exemption && withoutCabysList(exemptionFor(type, contact, shopDay(rejected.createdAt))),
+		customer,
+		exemption: exemption && withoutCabysList(exemption),
 		refDocId: rejected.id,
 		reference: referenceTo(rejected, "replacesRejected", documentText.reissueReason),
 	};
@@ -85,20 +91,18 @@ export async function reissueDocument(
 		rejected.lines.map((line) => line.productId),
 	);
 	const isSale = rejected.type === "ticket" || rejected.type === "invoice";
+	// A credit note must repeat the codes of the sale that Hacienda accepted.
+	const lines =
+		rejected.type === "creditNote"
+			? rejected.lines
+			: rejected.lines.map((line) => ({ ...line, cabys: products.get(line.productId)?.cabys ?? line.cabys }));
 	const content: Draft["content"] = {
 		...rejected,
 		id: correction.id,
-		// A credit note must repeat the codes of the sale that Hacienda accepted.
-		lines:
-			rejected.type === "creditNote"
-				? rejected.lines
-				: rejected.lines.map((line) => ({
-						...line,
-						cabys: products.get(line.productId)?.cabys ?? line.cabys,
-					})),
+		lines,
 		offline: false,
 		createdAt: toIso(tx.now),
-		...(isSale ? await correctedSale(tx.db, rejected, correction) : correctedNote(rejected)),
+		...(isSale ? await correctedSale(tx.db, rejected, lines, correction) : correctedNote(rejected)),
 	};
 	if (correction.lastNumber) await skipUsedNumbers(tx, rejected, correction.lastNumber);
 	await resolveDocument(tx, id, "reissued");

@@ -69,7 +69,10 @@ export function listPriceOf(line: BasketLine, conversion: Basket["conversion"]):
 	return conversion ? convertAmount(price, conversion.from, conversion.to, conversion.usdToCrc) : price;
 }
 
-function exemptPointsOf(item: SellableItem, exemption: Basket["exemption"]): number {
+export function exemptPointsOf(
+	item: Pick<SellableItem, "cabys" | "taxRatePct">,
+	exemption: Basket["exemption"],
+): number {
 	if (!exemption || (exemption.cabys?.length && !exemption.cabys.includes(item.cabys ?? ""))) return 0;
 	return exemption.points == null
 		? r2(percentOf(item.taxRatePct, exemption.pct ?? 0))

@@ -34,6 +34,17 @@ export function exemptionFor(type: DocumentType, contact: Contact | null, day: D
 	return contact.exemption;
 }
 
+/** The sale's own exemption with its CABYS list, which only the customer's record has. Null once that record is another. */
+export function exemptionOfSale(
+	{ exemption }: Document,
+	onRecord: Exemption | null | undefined,
+): Exemption | null {
+	if (!exemption || !onRecord) return null;
+	const terms = ["docType", "number", "institution", "pct", "points"] as const;
+	const same = terms.every((term) => (exemption[term] ?? null) === (onRecord[term] ?? null));
+	return same ? { ...exemption, cabys: onRecord.cabys } : null;
+}
+
 export type Settlement = Pick<
 	Document,
 	"paymentMethod" | "payments" | "creditDays" | "cashTendered" | "change"

@@ -40,4 +40,6 @@ export const documentsRefusals = {
 	payment_method_missing: { status: 422, es: "Elija el medio de pago.", en: "Choose the payment method." },
 	credit_days_missing: { status: 422, es: "Indique los días de crédito.", en: "Give the days of credit." },
 	reason_missing: { status: 422, es: "Escriba el motivo de la nota.", en: "Give the reason for the note." },
+	exemption_changes_amounts: { status: 409, es: "Con la exoneración actual del cliente el impuesto sería otro. Anule este documento y haga la venta de nuevo.", en: "With the customer's present exemption the tax would differ. Cancel this document and sell again." },
+	exemption_not_the_sales: { status: 409, es: "La exoneración del cliente ya no es la de esta venta. Cobre los cargos con impuesto o en una factura nueva.", en: "The customer's exemption is no longer this sale's. Charge with tax, or on a new invoice." },
 } satisfies RefusalTable;

@@ -5,6 +5,7 @@ import { currencySymbol } from "@pos/core/format";
 import { priceWithoutTax, priceWithTax, r2 } from "@pos/core/money";
 import { Refusal } from "@pos/core/refusal";
 import { type BasketLine, listPriceOf, priceBasket, saleObstacle } from "@pos/core/selling/pricing";
+import { exemptionOfSale } from "@pos/core/selling/terms";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
@@ -90,7 +91,7 @@ export function DebitNoteDialog(props: IssuingProps & { sale: Document }): React
 	const company = useCompany();
 	const [charges, setCharges] = useState<Charge[]>([]);
 	const [picking, setPicking] = useState(false);
-	const exemption = sale.exemption && getCustomer(sale.customerId ?? "")?.exemption;
+	const exemption = exemptionOfSale(sale, getCustomer(sale.customerId ?? "")?.exemption);
 	const [useExemption, setUseExemption] = useState(!!exemption);
 	const { total } = priceBasket({ lines: charges, exemption: useExemption ? exemption : null });
 
