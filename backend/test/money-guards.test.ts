@@ -68,3 +68,14 @@ test("a reissue and a debit note never cite one exemption with the amounts of an
 	await amend({ number: "AL-3" });
 	await refused(debit(), "exemption_not_the_sales");
 });
+
+test("a typed exchange rate is believable, and offline it is close to the server's", async () => {
+	const shop = await testShop();
+	const lines = one(await shop.addProduct());
+	const sell = (usdToCrc, offline = false) => shop.sell(lines, { currency: "USD", usdToCrc, offline });
+	await shop.sandbox.put("/rates", { mode: "down" });
+	for (const typed of [299, 50_500]) await refused(sell(typed), "rate_out_of_range", { field: "usdToCrc" });
+	await shop.sandbox.put("/rates", { mode: "up", usdToCrc: 500 });
+	expect((await sell(514, true)).exchangeRate).toBe(514);
+	await refused(sell(516, true), "sale_kept_for_owner", { cause: "rate_implausible" });
+});

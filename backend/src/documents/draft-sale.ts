@@ -8,6 +8,7 @@ import { Refusal } from "@pos/core/refusal";
 import { type Basket, type PricedBasket, priceBasket } from "@pos/core/selling/pricing";
 import { isCoveredByQuote, quoteVouchesFor } from "@pos/core/selling/quoted-terms";
 import { customerOn, DEFAULT_QUOTE_DAYS, exemptionFor, settle } from "@pos/core/selling/terms";
+import { typedRateObstacle } from "@pos/core/selling/typed-rate";
 import { shopDay, toIso } from "@pos/core/time";
 import { findContact } from "../contacts/contacts";
 import type { Db } from "../db/database";
@@ -17,7 +18,7 @@ import { enforceLimit } from "./limits";
 import { loadValidQuote, withQuotedTerms } from "./quoted-prices";
 
 /** How far an offline till's exchange rate may be from the server's before the owner must look at it. */
-const RATE_TOLERANCE = 0.1;
+const RATE_TOLERANCE = 0.03;
 
 export async function loadCustomer(db: Db, customerId: string | null | undefined): Promise<Contact | null> {
 	if (!customerId) return null;
@@ -32,9 +33,12 @@ function chooseRate({ request, rate, overruled }: Order): { usdToCrc: number; st
 	const typed = request.usdToCrc;
 	if (rate && !(typed && request.offline)) return { usdToCrc: rate.usdToCrc, stale: rate.stale ?? false };
 	if (!typed) throw new Refusal("rate_required", { field: "usdToCrc" });
-	if (rate && !overruled && Math.abs(typed / rate.usdToCrc - 1) > RATE_TOLERANCE) {
+	if (rate && Math.abs(typed / rate.usdToCrc - 1) <= RATE_TOLERANCE) return { usdToCrc: typed, stale: false };
+	if (rate && !overruled) {
 		throw new Refusal("rate_implausible", { typed: formatAmount(typed), known: formatAmount(rate.usdToCrc) });
 	}
+	const obstacle = typedRateObstacle(typed);
+	if (obstacle) throw obstacle;
 	return { usdToCrc: typed, stale: false };
 }
 

@@ -42,4 +42,5 @@ export const documentsRefusals = {
 	reason_missing: { status: 422, es: "Escriba el motivo de la nota.", en: "Give the reason for the note." },
 	exemption_changes_amounts: { status: 409, es: "Con la exoneración actual del cliente el impuesto sería otro. Anule este documento y haga la venta de nuevo.", en: "With the customer's present exemption the tax would differ. Cancel this document and sell again." },
 	exemption_not_the_sales: { status: 409, es: "La exoneración del cliente ya no es la de esta venta. Cobre los cargos con impuesto o en una factura nueva.", en: "The customer's exemption is no longer this sale's. Charge with tax, or on a new invoice." },
+	rate_out_of_range: { status: 422, es: "El tipo de cambio debe estar entre ₡{{min}} y ₡{{max}} por dólar.", en: "The exchange rate must be between ₡{{min}} and ₡{{max}} to the dollar." },
 } satisfies RefusalTable;
