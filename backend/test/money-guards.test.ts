@@ -79,3 +79,29 @@ test("a typed exchange rate is believable, and offline it is close to the server
 	expect((await sell(514, true)).exchangeRate).toBe(514);
 	await refused(sell(516, true), "sale_kept_for_owner", { cause: "rate_implausible" });
 });
+
+test("an old date or an old price waits for the owner, and a quote carries neither into a sale", async () => {
+	const shop = await testShop();
+	const product = await shop.addProduct();
+	const cashier = await shop.hire("cashier", { name: "Caja dos" });
+	await shop.owner.patch(`/products/${product.id}`, { price: 9000 });
+	const offline = { offline: true, catalogVersion: 0, soldBy: shop.owner.user.id };
+	const sell = (fields) => shop.sell(one(product), { ...offline, ...fields }, cashier);
+	expect(await sell({})).toMatchObject({ total: 1130, sentBy: "Caja dos" });
+	await refused(sell({ type: "quote", shownTotal: 1130 }), "total_changed");
+
+	const soldAt = toIso(shop.clock.now());
+	shop.clock.advance(8 * DAY_MS);
+	for (const [cause, fields] of [
+		["sale_too_old", { soldAt }],
+		["price_too_old", {}],
+	]) {
+		const id = randomUUID();
+		await refused(sell({ id, ...fields }), "sale_kept_for_owner", { cause });
+		expect(await shop.owner.post(`/kept-sales/${id}/issue`, {})).toMatchObject({
+			total: 1130,
+			sentBy: "Caja dos",
+		});
+	}
+	await refused(shop.sell(one(product, 1, { unitPrice: 1000 }), offline, cashier), "sale_kept_for_owner");
+});

@@ -1,7 +1,8 @@
 import type { LineRequest } from "@pos/core/api/documents";
+import { formatDay } from "@pos/core/calendar";
 import { Refusal } from "@pos/core/refusal";
 import { type BasketLine, itemKey, saleObstacle } from "@pos/core/selling/pricing";
-import { DAY_MS } from "@pos/core/time";
+import { DAY_MS, shopDay } from "@pos/core/time";
 import { loadProducts, type StoredProduct } from "../catalog/product-rows";
 import type { Db } from "../db/database";
 import { inChunks, readAmount } from "../db/stored";
@@ -19,7 +20,7 @@ interface PastPrices {
 }
 
 async function loadPastPrices(db: Db, order: Order, productIds: string[]): Promise<Map<string, PastPrices>> {
-	const { request, soldAt } = order;
+	const { request, soldAt, believedSince } = order;
 	const byItem = new Map<string, PastPrices>();
 	for (const chunk of inChunks(productIds)) {
 		const rows = await db
@@ -28,7 +29,7 @@ async function loadPastPrices(db: Db, order: Order, productIds: string[]): Promi
 			.where("productId", "in", chunk)
 			.where("untilVersion", ">", request.catalogVersion ?? 0)
 			// A caller that does not say when it last synced is taken to have done so within a day.
-			.where("untilTime", ">=", soldAt - (request.catalogVersion === undefined ? 1 : 30) * DAY_MS)
+			.where("untilTime", ">=", request.catalogVersion === undefined ? soldAt - DAY_MS : 0)
 			.orderBy("untilVersion")
 			.execute();
 		for (const { productId, packId, untilTime, ...row } of rows) {
@@ -36,7 +37,7 @@ async function loadPastPrices(db: Db, order: Order, productIds: string[]): Promi
 			const past = byItem.get(key) ?? { lowest: Number.POSITIVE_INFINITY };
 			const price = readAmount(row.price);
 			if (request.catalogVersion !== undefined || untilTime >= soldAt) past.shown ??= { price, untilTime };
-			if (price > 0) past.lowest = Math.min(past.lowest, price);
+			if (price > 0 && untilTime >= believedSince) past.lowest = Math.min(past.lowest, price);
 			byItem.set(key, past);
 		}
 	}
@@ -66,12 +67,18 @@ export async function loadBasketLines(db: Db, order: Order): Promise<BasketLine[
 		db,
 		lines.map((line) => line.productId),
 	);
-	const pastPrices = offline ? await loadPastPrices(db, order, [...products.keys()]) : undefined;
+	// A quote binds a later sale, so it takes no price that has been replaced.
+	const pastPrices = offline
+		? await loadPastPrices(db, order, type === "quote" ? [] : [...products.keys()])
+		: undefined;
 	return lines.map((line, place) => {
 		const { productId } = line;
 		const field = `lines.${place}.productId`;
 		const product = products.get(productId);
 		if (!product) throw new Refusal("unknown_product", { field, productId });
+		const shown = line.unitPrice === undefined && pastPrices?.get(itemKey(productId, line.packId))?.shown;
+		if (shown && shown.untilTime < order.believedSince)
+			throw new Refusal("price_too_old", { name: product.name, day: formatDay(shopDay(shown.untilTime)) });
 		const item = pastPrices ? asShownOffline(product, line, pastPrices) : product;
 		const obstacle = saleObstacle(item);
 		// A quote is no tax document, so it can wait for the CABYS code.

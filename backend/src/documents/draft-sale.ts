@@ -142,6 +142,7 @@ export async function draftSale(db: Db, order: Order): Promise<Draft> {
 			customer,
 			userId: seller.id,
 			userName: seller.name,
+			sentBy: order.sentBy,
 			...charges,
 			currency,
 			exchangeRate: currency === "USD" && usdToCrc ? usdToCrc : 1,

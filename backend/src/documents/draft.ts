@@ -13,7 +13,12 @@ export interface Order {
 	sender: User;
 	/** The owner is issuing a kept sale, and vouches for it. */
 	overruled: boolean;
+	/** The name of who sent it first, when that is not the seller. */
+	sentBy: string | undefined;
+	now: number;
 	soldAt: number;
+	/** An offline request is not believed about a date or a price from before this instant. */
+	believedSince: number;
 	/** Fetched before the transaction, and only when dollars are involved. */
 	rate: Rate | null;
 }

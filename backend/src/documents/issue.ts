@@ -2,6 +2,7 @@ import type { User } from "@pos/core/api/access";
 import type { DocumentRequest, IssuedDocument } from "@pos/core/api/documents";
 import type { Rate } from "@pos/core/api/lookups";
 import { formatDay } from "@pos/core/calendar";
+import { may } from "@pos/core/permissions";
 import { Refusal } from "@pos/core/refusal";
 import { DAY_MS, shopDay } from "@pos/core/time";
 import { markOnPaper } from "../catalog/remove-product";
@@ -22,8 +23,13 @@ import { findDocument, findRecord, resolveDocument } from "./store";
 /** An offline sale dated further back than this comes from a wrong clock. */
 const MAX_SALE_AGE_MS = 90 * DAY_MS;
 
+/** Past this, only an owner's word makes an offline sale's date or price good. */
+const BELIEVED_DAYS = 7;
+
 export interface Submission extends Pick<Order, "request" | "sender"> {
 	overruled?: boolean;
+	/** From a kept sale, which someone else may have sent. */
+	sentBy?: string | null;
 }
 
 const isNote = ({ type }: DocumentRequest): boolean => type === "creditNote" || type === "debitNote";
@@ -45,10 +51,13 @@ export async function sellerOf(db: Db, { request, sender }: Submission): Promise
 	return (byAnother && (await findUser(db, "id", request.soldBy ?? ""))) || sender;
 }
 
+export const senderIfOther = ({ sender, sentBy }: Submission, seller: User): string | null =>
+	sentBy === undefined ? (sender.id === seller.id ? null : sender.name) : sentBy;
+
 /** Only an offline sale keeps its own time, and never one in the future. */
-function timeOfSale({ request, overruled }: Submission, now: number): number {
+function timeOfSale({ request, overruled }: Submission, now: number, believedSince: number): number {
 	const soldAt = request.offline && request.soldAt ? Math.min(Date.parse(request.soldAt), now) : now;
-	if (now - soldAt <= MAX_SALE_AGE_MS) return soldAt;
+	if (soldAt >= Math.max(believedSince, now - MAX_SALE_AGE_MS)) return soldAt;
 	if (overruled) return now;
 	throw new Refusal("sale_too_old", { field: "soldAt", day: formatDay(shopDay(soldAt)) });
 }
@@ -67,6 +76,7 @@ export async function issueDocument(
 	const company = await readCompany(tx.db);
 	if (request.env && request.env !== company.env) throw new Refusal("other_environment");
 	const seller = await sellerOf(tx.db, submission);
+	const believedSince = may(sender.role, "manage") ? 0 : tx.now - BELIEVED_DAYS * DAY_MS;
 	const order: Order = {
 		request,
 		company,
@@ -74,7 +84,10 @@ export async function issueDocument(
 		sender,
 		overruled,
 		rate,
-		soldAt: timeOfSale(submission, tx.now),
+		sentBy: senderIfOther(submission, seller) ?? undefined,
+		now: tx.now,
+		soldAt: timeOfSale(submission, tx.now, believedSince),
+		believedSince,
 	};
 	const draft = await (isNote(request) ? draftNote : draftSale)(tx.db, order);
 	const { content, warnings } = draft;

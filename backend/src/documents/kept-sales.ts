@@ -9,7 +9,7 @@ import type { Context } from "../context";
 import type { Db, Tx } from "../db/database";
 import { numberKey, readCursor, toPage } from "../db/paging";
 import { found } from "../http/errors";
-import { issueDocument, rateFor, type Submission, sellerOf } from "./issue";
+import { issueDocument, rateFor, type Submission, sellerOf, senderIfOther } from "./issue";
 import { findRecord } from "./store";
 
 const isPaidOffline = ({ offline, type }: DocumentRequest): boolean =>
@@ -29,6 +29,7 @@ export async function keepSale(tx: Tx, submission: Submission, cause: Refusal): 
 			env,
 			request: JSON.stringify({ ...request, soldBy: seller.id, soldAt: request.soldAt ?? toIso(tx.now) }),
 			sellerId: seller.id,
+			sentBy: senderIfOther(submission, seller),
 			cause: JSON.stringify(cause.toBody()),
 			keptAt: tx.now,
 			discarded: 0,
@@ -93,6 +94,7 @@ export async function listKeptSales(
 			id: row.id,
 			request: JSON.parse(row.request),
 			sellerName: row.name ?? row.email,
+			sentBy: row.sentBy,
 			keptAt: toIso(row.keptAt),
 			cause: JSON.parse(row.cause),
 		}),
@@ -130,7 +132,12 @@ export async function issueKeptSale(
 			return issueDocument(
 				context,
 				tx,
-				{ request: asOverruled(kept, changes, keepPayments), sender: owner, overruled: true },
+				{
+					request: asOverruled(kept, changes, keepPayments),
+					sender: owner,
+					sentBy: row.sentBy,
+					overruled: true,
+				},
 				rate,
 			);
 		});

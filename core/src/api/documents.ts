@@ -120,6 +120,8 @@ export const documentSchema = totalsSchema.extend({
 	exemption: exemptionSchema.nullable(),
 	userId: z.string(),
 	userName: z.string(),
+	/** The name of who sent an offline sale, when that was not its seller. */
+	sentBy: z.string().optional(),
 	/** The name of who approved a discount or refund past the user's limit. */
 	approvedBy: z.string().nullable(),
 	lines: z.array(lineSchema),

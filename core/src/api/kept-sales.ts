@@ -7,6 +7,8 @@ const keptSaleSchema = z.object({
 	id: z.string(),
 	request: documentRequestSchema,
 	sellerName: z.string(),
+	/** Who sent it, when that was not the seller. */
+	sentBy: z.string().nullable(),
 	keptAt: z.string(),
 	/** The refusal that stopped it. */
 	cause: z.object({

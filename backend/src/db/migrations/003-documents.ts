@@ -16,6 +16,6 @@ export const documents: Migration = ({ serialKey }) => [
 	`create table "documentMails" ("requestId" text primary key)`,
 	`create table "keptSales" (
 		seq ${serialKey}, id text not null unique, env text not null, request text not null,
-		"sellerId" text not null references users (id), cause text not null, "keptAt" bigint not null,
+		"sellerId" text not null references users (id), "sentBy" text, cause text not null, "keptAt" bigint not null,
 		discarded bigint not null)`,
 ];

@@ -35,6 +35,8 @@ export interface DocumentsTables {
 		env: Environment;
 		request: string;
 		sellerId: string;
+		/** The name of who sent it, when that was not the seller. */
+		sentBy: string | null;
 		cause: string;
 		keptAt: number;
 		discarded: Flag;

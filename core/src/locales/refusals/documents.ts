@@ -33,7 +33,7 @@ export const documentsRefusals = {
 	document_id_taken: { status: 409, es: "Ese identificador ya es de otro documento.", en: "That id already belongs to another document." },
 	quote_has_no_xml: { status: 404, es: "Una proforma no es un documento de Hacienda y no tiene XML.", en: "A quote is not one of Hacienda's documents and has no XML." },
 	other_environment: { status: 409, es: "Este documento es de práctica y la tienda ya está en producción.", en: "This belongs to practice, and the shop is now live." },
-	sale_too_old: { status: 422, es: "La venta tiene fecha del {{day}}: el reloj del dispositivo puede estar mal.", en: "The sale is dated {{day}}: the device's clock may be wrong." },
+	sale_too_old: { status: 422, es: "La venta tiene fecha del {{day}}: pasó mucho tiempo sin enviarse, o el reloj del dispositivo está mal.", en: "The sale is dated {{day}}: it waited a long time to be sent, or the device's clock is wrong." },
 	sender_may_not_sell: { status: 403, es: "La envió una persona cuyo rol no permite vender.", en: "It was sent by someone whose role may not sell." },
 	sale_kept_for_owner: { status: 409, es: "La venta quedó guardada para que la persona dueña la resuelva. {{causeEs}}", en: "The sale is kept for the owner to resolve. {{causeEn}}" },
 	sale_discarded: { status: 409, es: "La persona dueña descartó esta venta.", en: "The owner discarded this sale." },
@@ -43,4 +43,5 @@ export const documentsRefusals = {
 	exemption_changes_amounts: { status: 409, es: "Con la exoneración actual del cliente el impuesto sería otro. Anule este documento y haga la venta de nuevo.", en: "With the customer's present exemption the tax would differ. Cancel this document and sell again." },
 	exemption_not_the_sales: { status: 409, es: "La exoneración del cliente ya no es la de esta venta. Cobre los cargos con impuesto o en una factura nueva.", en: "The customer's exemption is no longer this sale's. Charge with tax, or on a new invoice." },
 	rate_out_of_range: { status: 422, es: "El tipo de cambio debe estar entre ₡{{min}} y ₡{{max}} por dólar.", en: "The exchange rate must be between ₡{{min}} and ₡{{max}} to the dollar." },
+	price_too_old: { status: 422, es: "«{{name}}» se vendió a un precio que cambió el {{day}}.", en: "“{{name}}” was sold at a price that changed on {{day}}." },
 } satisfies RefusalTable;

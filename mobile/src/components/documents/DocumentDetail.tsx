@@ -71,6 +71,7 @@ export function DocumentDetail(open: OpenDocument): ReactNode {
 		title: t("detail.record"),
 		facts: knownFacts(
 			[t("detail.issuedBy"), document.userName],
+			[t("detail.sentBy"), document.sentBy],
 			[t("detail.approvedBy"), approvedBy],
 			[say("consecutive"), consecutive],
 			[say("key"), key],

@@ -69,6 +69,7 @@ export const documents: typeof spanish = {
 		related: "Related documents",
 		record: "Record",
 		issuedBy: "Issued by",
+		sentBy: "Sent by",
 		approvedBy: "Approved by",
 		offline: "Sold offline",
 		saveXml: "Save the XML",

@@ -67,6 +67,7 @@ export const documents = {
 		related: "Documentos relacionados",
 		record: "Registro",
 		issuedBy: "Emitió",
+		sentBy: "Envió",
 		approvedBy: "Aprobó",
 		offline: "Vendido sin conexión",
 		saveXml: "Guardar el XML",
