@@ -105,3 +105,16 @@ test("an old date or an old price waits for the owner, and a quote carries neith
 	}
 	await refused(shop.sell(one(product, 1, { unitPrice: 1000 }), offline, cashier), "sale_kept_for_owner");
 });
+
+test("another body under a kept sale's id does not erase it", async () => {
+	const shop = await testShop();
+	const [product, cashier, id] = [await shop.addProduct(), await shop.hire("cashier"), randomUUID()];
+	for (const fields of [{ offline: true, discountPct: 30 }, { offline: true, type: "quote" }, {}])
+		await refused(shop.sell(one(product), { id, ...fields }, cashier), "sale_kept_for_owner");
+	await shop.owner.patch(`/staff/${cashier.user.id}`, { maxDiscountPct: 30 });
+	expect(await shop.sell(one(product, 5), { id, type: "quote" }, cashier)).toMatchObject({
+		type: "ticket",
+		total: 791,
+	});
+	expect((await shop.owner.get("/kept-sales")).items).toEqual([]);
+});

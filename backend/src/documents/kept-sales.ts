@@ -2,15 +2,19 @@ import type { User } from "@pos/core/api/access";
 import type { Document, DocumentRequest, IssuedDocument } from "@pos/core/api/documents";
 import type { Page } from "@pos/core/api/fields";
 import type { KeptSale } from "@pos/core/api/kept-sales";
-import { Refusal, wordRefusal } from "@pos/core/refusal";
+import type { Rate } from "@pos/core/api/lookups";
+import { Refusal } from "@pos/core/refusal";
+import { keptForOwner } from "@pos/core/selling/kept-sale";
 import { toIso } from "@pos/core/time";
+import { type Selectable, sql } from "kysely";
 import { readCompany } from "../company/company";
 import type { Context } from "../context";
 import type { Db, Tx } from "../db/database";
 import { numberKey, readCursor, toPage } from "../db/paging";
+import type { Tables } from "../db/tables/all";
 import { found } from "../http/errors";
 import { issueDocument, rateFor, type Submission, sellerOf, senderIfOther } from "./issue";
-import { findRecord } from "./store";
+import { findDocument, findRecord, resolveDocument } from "./store";
 
 const isPaidOffline = ({ offline, type }: DocumentRequest): boolean =>
 	Boolean(offline) && (type === "ticket" || type === "invoice");
@@ -39,7 +43,14 @@ export async function keepSale(tx: Tx, submission: Submission, cause: Refusal): 
 	tx.announce("documents");
 }
 
-/** A repeat of a kept sale is tried afresh, unless the owner has given it up. */
+type KeptRow = Selectable<Tables["keptSales"]>;
+
+export async function findKeptSale(db: Db, id: string): Promise<KeptRow | undefined> {
+	return (await sql<KeptRow>`select * from "keptSales" where id = ${id}`.execute(db)).rows[0];
+}
+
+const requestOf = (row: KeptRow): DocumentRequest => ({ ...JSON.parse(row.request), env: row.env });
+
 async function releaseKeptSale(tx: Tx, id: string): Promise<void> {
 	const kept = await tx.db
 		.deleteFrom("keptSales")
@@ -49,26 +60,37 @@ async function releaseKeptSale(tx: Tx, id: string): Promise<void> {
 	if (kept?.discarded) throw new Refusal("sale_discarded");
 }
 
-/** Issues a document. A sale that was already paid is never lost to a refusal: it is kept for the owner. */
-export async function issueOrKeep(context: Context, submission: Submission): Promise<IssuedDocument> {
-	const { request } = submission;
-	const rate = await rateFor(context, request);
+async function keepIfRefused<Result>(
+	context: Context,
+	submission: Submission,
+	work: (tx: Tx, rate: Rate | null) => Promise<Result>,
+): Promise<Result> {
+	const rate = await rateFor(context, submission.request);
 	try {
-		return await context.database.write(async (tx) => {
-			if (request.offline) await releaseKeptSale(tx, request.id);
-			return issueDocument(context, tx, submission, rate);
-		});
+		return await context.database.write((tx) => work(tx, rate));
 	} catch (error) {
-		if (!(error instanceof Refusal) || error.code === "sale_discarded" || !isPaidOffline(request))
+		if (!(error instanceof Refusal) || error.code === "sale_discarded" || !isPaidOffline(submission.request))
 			throw error;
 		await context.database.write((tx) => keepSale(tx, submission, error));
-		const causeIn = (language: "es" | "en"): string => wordRefusal(error.code, error.details, language);
-		throw new Refusal("sale_kept_for_owner", {
-			cause: error.code,
-			causeEs: causeIn("es"),
-			causeEn: causeIn("en"),
-		});
+		throw keptForOwner(error);
 	}
+}
+
+/** Issues a document. A sale that was already paid is never lost to a refusal: it is kept for the owner. */
+export async function issueOrKeep(context: Context, submission: Submission): Promise<IssuedDocument> {
+	const { id } = submission.request;
+	const outcome = await keepIfRefused(
+		context,
+		submission,
+		async (tx, rate) => (await findKeptSale(tx.db, id)) ?? issueDocument(context, tx, submission, rate),
+	);
+	if (!("keptAt" in outcome)) return outcome;
+	// A repeat tries the kept sale afresh as it was stored, so that no other body can take its place.
+	const stored = { ...submission, request: requestOf(outcome), sentBy: outcome.sentBy };
+	return keepIfRefused(context, stored, async (tx, rate) => {
+		await releaseKeptSale(tx, id);
+		return issueDocument(context, tx, stored, rate);
+	});
 }
 
 export async function listKeptSales(
@@ -120,15 +142,16 @@ export async function issueKeptSale(
 	changes: Partial<DocumentRequest>,
 ): Promise<Document> {
 	const { read } = context.database;
-	const row = await read.selectFrom("keptSales").selectAll().where("id", "=", id).executeTakeFirst();
+	const row = await findKeptSale(read, id);
 	if (!row) return found(await findRecord(read, id)).document;
-	const kept: DocumentRequest = { ...JSON.parse(row.request), env: row.env };
 	// An expired or missing quote must not stand in the way: the lines carry the prices that were paid.
-	if (kept.refDocId) kept.refDocId = null;
+	const { refDocId, ...kept } = requestOf(row);
 	const rate = await rateFor(context, kept);
 	const attempt = (keepPayments: boolean): Promise<IssuedDocument> =>
 		context.database.write(async (tx) => {
 			await releaseKeptSale(tx, id);
+			if (refDocId && (await findDocument(tx.db, refDocId))?.type === "quote")
+				await resolveDocument(tx, refDocId, "converted");
 			return issueDocument(
 				context,
 				tx,

@@ -20,6 +20,7 @@ import { forRefundLimit, readBalance } from "./adjustments";
 import type { Draft } from "./draft";
 import { referenceTo } from "./draft-note";
 import { loadCustomer, withoutCabysList } from "./draft-sale";
+import { findKeptSale } from "./kept-sales";
 import { enforceLimit } from "./limits";
 import { recordDocument } from "./record";
 import { reverseGoods } from "./stock-effects";
@@ -83,6 +84,7 @@ export async function reissueDocument(
 	const repeat = await findRecord(tx.db, correction.id);
 	if (repeat && (repeat.rootId !== rootId || correction.id === id)) throw new Refusal("document_id_taken");
 	if (repeat) return repeat.document;
+	if (await findKeptSale(tx.db, correction.id)) throw new Refusal("document_id_taken");
 	const company = await readCompany(tx.db);
 	requireOpenRejection(rejected, company);
 
