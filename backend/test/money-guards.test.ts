@@ -118,3 +118,40 @@ test("another body under a kept sale's id does not erase it", async () => {
 	});
 	expect((await shop.owner.get("/kept-sales")).items).toEqual([]);
 });
+
+test("an approval covers its money, its sale and its hour, while its approver works here, and is used up", async () => {
+	const shop = await testShop();
+	const product = await shop.addProduct({ price: 10_000 });
+	const [cashier, senior] = [
+		await shop.hire("cashier"),
+		await shop.hire("cashier", { maxDiscountPct: 60, maxRefundAmount: 90_000 }),
+	];
+	await senior.put("/auth/me/supervisor-pin", { pin: "2468" });
+	const approve = async (excess) => {
+		const documentId = randomUUID();
+		await cashier.post("/approvals", { pin: "2468", documentId, ...excess });
+		return documentId;
+	};
+	const discount = { kind: "discount", upTo: 50, givenAway: 5000 };
+	const sell = (id, qty) =>
+		shop.sell(
+			[...one(product, qty, { unitPrice: 5000 }), ...one(product, 1, { discountPct: 10 })],
+			{ id },
+			cashier,
+		);
+	const id = await approve(discount);
+	await refused(sell(id, 10), "discount_over_limit", { upTo: 50, givenAway: 50_000 });
+	const sale = await shop.reaches(await sell(id, 1));
+	expect(await shop.context.database.read.selectFrom("approvals").selectAll().execute()).toEqual([]);
+
+	const refund = (noteId) =>
+		shop.sell(one(product), { id: noteId, type: "creditNote", refDocId: sale.id }, cashier);
+	const refunding = (saleId) => approve({ kind: "refund", upTo: 20_000, saleId });
+	await refused(refund(await refunding(randomUUID())), "refund_over_limit", { saleId: sale.id });
+	const [late, lateDiscount] = [await refunding(sale.id), await approve(discount)];
+	shop.clock.advance(HOUR_MS + MINUTE_MS);
+	await refused(refund(late), "refund_over_limit");
+	await refund(await refunding(sale.id));
+	await shop.owner.patch(`/staff/${senior.user.id}`, { active: false });
+	await refused(sell(lateDiscount, 1), "discount_over_limit");
+});

@@ -71,7 +71,13 @@ test("the refund limit covers all the notes on a sale together, and only an acce
 		details: { upTo: 5650 },
 	});
 	await shop.owner.put("/auth/me/supervisor-pin", { pin: "1357" });
-	await cashier.post("/approvals", { pin: "1357", documentId: id, kind: "refund", upTo: 5650 });
+	await cashier.post("/approvals", {
+		pin: "1357",
+		documentId: id,
+		kind: "refund",
+		upTo: 5650,
+		saleId: sale.id,
+	});
 	expect((await refund(shop, sale, one(product), { id }, cashier)).approvedBy).toBeTruthy();
 
 	await shop.sandbox.put("/authority", { mode: "offline" });
@@ -190,7 +196,7 @@ test("any basket is accepted, has one total in core, the API, the PDF and the XM
 				portion((all) => all),
 				{ type: "invoice", ...fields },
 			);
-			const { highestDiscountPct, ...onScreen } = priceBasket({
+			const { cuts, ...onScreen } = priceBasket({
 				lines: lines.map(({ product, thousandths, discountPct }) => ({
 					item: product,
 					qty: thousandths / 1000,

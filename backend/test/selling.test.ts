@@ -184,7 +184,13 @@ test("check 3: a discount or lowered price past the limit needs a PIN, for that 
 	).rejects.toMatchObject(overLimit);
 	await expect(shop.sell(one(product, 1, { unitPrice: 850 }), {}, cashier)).rejects.toMatchObject(overLimit);
 	const id = randomUUID();
-	await cashier.post("/approvals", { pin: "1357", documentId: id, kind: "discount", upTo: 15 });
+	await cashier.post("/approvals", {
+		pin: "1357",
+		documentId: id,
+		kind: "discount",
+		upTo: 15,
+		givenAway: 160,
+	});
 	await expect(shop.sell(one(product), { discountPct: 15 }, cashier)).rejects.toMatchObject(overLimit);
 	await expect(shop.sell(one(product), { id, discountPct: 16 }, cashier)).rejects.toMatchObject(overLimit);
 	expect((await shop.sell(one(product), { id, discountPct: 15 }, cashier)).approvedBy).toBe(

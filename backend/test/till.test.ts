@@ -80,8 +80,15 @@ test("a quote's discount needs no PIN up to its quantity, and an expired one goe
 	items[1] = await shop.owner.patch(`/products/${items[1].id}`, { price: 2000 });
 
 	const cart = cartFromQuote(randomUUID(), quote, quote.validUntil, facts.itemOf);
-	expect(priceCart(cart, facts)).toMatchObject({ total: 5231.8, highestDiscountPct: 0 });
-	expect(priceCart(withLine(cart, 0, { qty: 5 }), facts).highestDiscountPct).toBe(35.25);
+	expect(priceCart(cart, facts)).toMatchObject({ total: 5231.8, cuts: [{ pct: 0 }] });
+	expect(priceCart(withLine(cart, 0, { qty: 5 }), facts).cuts).toEqual([{ pct: 35.25, amount: 3525 }]);
+	for (const other of [{ resolution: "converted" }, { customerId: randomUUID() }]) {
+		const unvouched = {
+			...cartFromQuote(cart.id, { ...quote, ...other }, quote.validUntil, facts.itemOf),
+			customerId: null,
+		};
+		expect(priceCart(unvouched, facts).cuts).toMatchObject([{ pct: 35.25 }]);
+	}
 	const oneMore = withOneMore(cart, items[1], null);
 	const { issued } = await issue(oneMore, { paymentMethod: "cash" }, await shop.hire("cashier"));
 	expect(issued).toMatchObject({ total: 7251.8, refDocId: quote.id });

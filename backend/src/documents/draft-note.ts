@@ -45,7 +45,7 @@ async function priceCredit(db: Db, order: Order, sale: DocumentRecord): Promise<
 		approvedBy: await enforceLimit(
 			db,
 			order,
-			{ documentId: request.id, kind: "refund", upTo },
+			{ documentId: request.id, kind: "refund", upTo, saleId: sale.document.id },
 			company.currency,
 		),
 		exemption: totals.exemptTotal > 0 ? sale.document.exemption : null,

@@ -5,6 +5,7 @@ import { formatAmount, formatMoney } from "@pos/core/format";
 import { warningWords } from "@pos/core/locales/documents";
 import { type Currency, MAX_AMOUNT, r2 } from "@pos/core/money";
 import { Refusal } from "@pos/core/refusal";
+import { discountAsked } from "@pos/core/selling/cuts";
 import { type Basket, type PricedBasket, priceBasket } from "@pos/core/selling/pricing";
 import { isCoveredByQuote, quoteVouchesFor } from "@pos/core/selling/quoted-terms";
 import { customerOn, DEFAULT_QUOTE_DAYS, exemptionFor, settle } from "@pos/core/selling/terms";
@@ -67,7 +68,7 @@ export interface PricingTerms {
 	vouched?: boolean;
 }
 
-export type Charges = Omit<PricedBasket, "highestDiscountPct"> & Pick<Document, "approvedBy" | "exemption">;
+export type Charges = Omit<PricedBasket, "cuts"> & Pick<Document, "approvedBy" | "exemption">;
 
 /** Prices an order's lines and holds their discounts to the user's limit. */
 export async function priceOrder(
@@ -87,15 +88,18 @@ export async function priceOrder(
 	const priced = priceBasket(basket);
 	refuseBadAmounts(priced, order, currency);
 
-	const { highestDiscountPct, ...amounts } = priced;
-	const unquoted =
-		vouched &&
-		matched &&
-		basket.lines.filter((_line, place) => !isCoveredByQuote(priced.lines[place], matched[place]?.quoted));
-	const upTo = unquoted ? priceBasket({ ...basket, lines: unquoted }).highestDiscountPct : highestDiscountPct;
+	const { cuts, ...amounts } = priced;
+	const ownCuts = cuts.filter(
+		(_cut, place) => !(vouched && isCoveredByQuote(priced.lines[place], matched?.[place]?.quoted)),
+	);
+	const excess = {
+		documentId: request.id,
+		kind: "discount",
+		...discountAsked(ownCuts, order.seller),
+	} as const;
 	const approvedBy = order.overruled
 		? order.sender.name
-		: await enforceLimit(db, order, { documentId: request.id, kind: "discount", upTo }, company.currency);
+		: await enforceLimit(db, order, excess, company.currency);
 	return {
 		...amounts,
 		approvedBy,

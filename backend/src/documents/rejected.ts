@@ -131,8 +131,8 @@ export async function cancelDocument(tx: Tx, id: string, user: User): Promise<Do
 		const upTo = forRefundLimit(document.total, record, company.currency);
 		await enforceLimit(
 			tx.db,
-			{ seller: user, sender: user },
-			{ documentId: id, kind: "refund", upTo },
+			{ seller: user, sender: user, now: tx.now },
+			{ documentId: id, kind: "refund", upTo, saleId: id },
 			company.currency,
 		);
 	}

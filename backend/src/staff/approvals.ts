@@ -1,18 +1,15 @@
-import type { User } from "@pos/core/api/access";
+import type { Excess, User } from "@pos/core/api/access";
 import { coversDiscount, coversRefund, may } from "@pos/core/permissions";
 import { Refusal } from "@pos/core/refusal";
-import { MINUTE_MS } from "@pos/core/time";
+import { isNoMoreThan } from "@pos/core/selling/cuts";
+import { HOUR_MS, MINUTE_MS } from "@pos/core/time";
 import { countTry, requireTriesLeft } from "../auth/tries";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import type { Secrets } from "../secrets";
-import { toUser } from "./users";
+import { findUser, toUser } from "./users";
 
-export interface Excess {
-	documentId: string;
-	kind: "discount" | "refund";
-	upTo: number;
-}
+const REFUND_APPROVAL_MS = HOUR_MS;
 
 export const hashPin = (secrets: Secrets, userId: string, pin: string): string =>
 	secrets.digest(`pin ${userId} ${pin}`);
@@ -39,6 +36,8 @@ export async function approveWithPin(
 		if (!holder) return countTry(tx, limits);
 		const approval = {
 			upTo: excess.upTo,
+			givenAway: excess.givenAway ?? 0,
+			saleId: excess.saleId ?? null,
 			requestedBy: requester.id,
 			approvedBy: holder.id,
 			createdAt: tx.now,
@@ -54,19 +53,24 @@ export async function approveWithPin(
 	return approver;
 }
 
-export async function findApprover(
+/** Uses up the approval that covers this, and gives its approver. Call it in the transaction that it allows. */
+export async function spendApproval(
 	db: Db,
 	requesterId: string,
-	{ documentId, kind, upTo }: Excess,
+	excess: Excess,
+	now: number,
 ): Promise<User | undefined> {
-	const row = await db
-		.selectFrom("approvals")
-		.innerJoin("users", "users.id", "approvals.approvedBy")
-		.selectAll("users")
+	const { documentId, kind, upTo, givenAway = 0, saleId = null } = excess;
+	const approval = await db
+		.deleteFrom("approvals")
 		.where("documentId", "=", documentId)
 		.where("kind", "=", kind)
 		.where("requestedBy", "=", requesterId)
-		.where("upTo", ">=", upTo)
+		.returningAll()
 		.executeTakeFirst();
-	return row && toUser(row);
+	if (!approval || !isNoMoreThan({ upTo, givenAway }, approval)) return undefined;
+	if (kind === "refund" && (approval.saleId !== saleId || now - approval.createdAt > REFUND_APPROVAL_MS))
+		return undefined;
+	const approver = await findUser(db, "id", approval.approvedBy);
+	return approver?.active && isWithinLimits(approver, excess) ? approver : undefined;
 }

@@ -68,6 +68,20 @@ export const authRoutes = {
 	}),
 };
 
+/** A discount or refund past a user's limit. The refusal that asks for a PIN carries these facts. */
+const excessSchema = z.object({
+	/** The id of the document about to be issued. */
+	documentId: byId.shape.id,
+	kind: z.enum(["discount", "refund"]),
+	/** A percentage for a discount; for a refund, all that is refunded on the sale, in the company's currency. */
+	upTo: amount,
+	/** A discount needs it: the cut from list price on the lines past the limit, before tax, in the company's currency. */
+	givenAway: amount.optional(),
+	/** A refund needs it: the document that is refunded or cancelled. */
+	saleId: byId.shape.id.optional(),
+});
+export type Excess = z.output<typeof excessSchema>;
+
 export const staffRoutes = {
 	list: route({
 		method: "GET",
@@ -107,14 +121,7 @@ export const staffRoutes = {
 		path: "/approvals",
 		summary: "Trade a supervisor's PIN for an approval of one discount or refund on one document",
 		access: "sell",
-		body: z.object({
-			pin: text(20),
-			/** The id of the document about to be issued. */
-			documentId: byId.shape.id,
-			kind: z.enum(["discount", "refund"]),
-			/** A percentage for a discount; for a refund, all that is refunded on the sale, in the company's currency. */
-			upTo: amount,
-		}),
+		body: excessSchema.extend({ pin: text(20) }),
 		reply: z.object({ approvedBy: z.string() }),
 	}),
 };

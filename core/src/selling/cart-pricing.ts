@@ -4,17 +4,15 @@ import type { Line, Totals } from "../api/documents";
 import type { Rate } from "../api/lookups";
 import type { CatalogItem } from "../api/products";
 import { formatDay } from "../calendar";
-import { type Currency, convertAmount, decimal, difference, sum } from "../money";
+import { type Currency, convertAmount, difference, sum } from "../money";
 import { Refusal } from "../refusal";
 import { shopDay } from "../time";
 import { attempt } from "./attempt";
 import { bindingQuoteId, type Cart, type CartLine } from "./cart";
+import { type Cut, noCut } from "./cuts";
 import { type Basket, listPriceOf, priceBasket, saleObstacle, totalsOf } from "./pricing";
 import { isCoveredByQuote, quoteVouchesFor } from "./quoted-terms";
 import { exemptionFor } from "./terms";
-
-/** big.js's code for rounding away from zero. */
-const ROUND_UP = 3;
 
 /** What a till knows when it prices a cart. */
 export interface TillFacts {
@@ -33,7 +31,7 @@ export interface CartRow {
 	/** Before tax, in the sale's currency. */
 	listPrice: number;
 	/** The cut that counts against the cashier's limit. */
-	cutPct: number;
+	cut: Cut;
 	/** Why the line cannot be sold as it is. */
 	obstacle: Refusal | null;
 }
@@ -47,8 +45,7 @@ export interface PricedCart extends Totals {
 	needsRate: boolean;
 	usdToCrc: number | null;
 	exemption: Exemption | null;
-	/** What a limit or an approval must cover, rounded up to 2 decimals. */
-	highestDiscountPct: number;
+	cuts: Cut[];
 }
 
 interface RowTerms extends Omit<Basket, "lines"> {
@@ -64,7 +61,7 @@ export function itemObstacle(item: CatalogItem, type: Cart["type"]): Refusal | n
 }
 
 function priceRow(line: CartLine, item: CatalogItem | undefined, terms: RowTerms): CartRow {
-	const unpriced = { line, item, priced: null, listPrice: 0, cutPct: 0 };
+	const unpriced = { line, item, priced: null, listPrice: 0, cut: noCut };
 	if (!item) return { ...unpriced, obstacle: new Refusal("unknown_product") };
 	const { price } = line;
 	const rate = terms.conversion?.usdToCrc;
@@ -84,7 +81,7 @@ function priceRow(line: CartLine, item: CatalogItem | undefined, terms: RowTerms
 		item,
 		priced,
 		listPrice: listPriceOf(basketLine, terms.conversion),
-		cutPct: terms.honoursQuote && isCoveredByQuote(priced, line.quoted) ? 0 : basket.highestDiscountPct,
+		cut: terms.honoursQuote && isCoveredByQuote(priced, line.quoted) ? noCut : (basket.cuts[0] as Cut),
 		obstacle: itemObstacle(item, terms.type) ?? free,
 	};
 }
@@ -125,7 +122,6 @@ export function priceCart(cart: Cart, facts: TillFacts): PricedCart {
 		return row;
 	});
 	const lines = rows.flatMap((row) => row.priced ?? []);
-	const deepest = decimal(Math.max(0, ...rows.map((row) => row.cutPct)));
 	return {
 		rows,
 		lines,
@@ -133,7 +129,7 @@ export function priceCart(cart: Cart, facts: TillFacts): PricedCart {
 		needsRate,
 		usdToCrc: needsRate ? usdToCrc : null,
 		exemption,
-		highestDiscountPct: deepest.round(2, ROUND_UP).toNumber(),
+		cuts: rows.map((row) => row.cut),
 		...totalsOf(lines),
 	};
 }

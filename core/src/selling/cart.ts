@@ -49,7 +49,9 @@ export const cartSchema = z.object({
 	hold: z
 		.object({ id: z.string(), reference: z.string(), held: z.record(z.string(), z.number()) })
 		.nullable(),
-	approval: z.object({ upTo: z.number(), approvedBy: z.string(), userId: z.string() }).nullable(),
+	approval: z
+		.object({ upTo: z.number(), givenAway: z.number(), approvedBy: z.string(), userId: z.string() })
+		.nullable(),
 });
 export type Cart = z.output<typeof cartSchema>;
 

@@ -9,6 +9,7 @@ import { shopDay, toIso } from "../time";
 import { attempt } from "./attempt";
 import { bindingQuoteId, type Cart } from "./cart";
 import { type CartRow, exemptionOn, type PricedCart, signingObstacle, type TillFacts } from "./cart-pricing";
+import { type DiscountAsked, discountAsked, isNoMoreThan } from "./cuts";
 import { customerOn, settle } from "./terms";
 
 /** The first thing that stops the cart from being issued. The till checks it, since offline nobody else does. */
@@ -27,8 +28,8 @@ export function checkoutObstacle(cart: Cart, priced: PricedCart, facts: TillFact
 }
 
 /** An approval counts only for the cashier who asked for it. */
-export const mayDiscount = ({ approval }: Cart, user: User, percent: number): boolean =>
-	coversDiscount(user, percent) || (approval?.userId === user.id && percent <= approval.upTo);
+export const mayDiscount = ({ approval }: Cart, user: User, asked: DiscountAsked): boolean =>
+	coversDiscount(user, asked.upTo) || (approval?.userId === user.id && isNoMoreThan(asked, approval));
 
 /** How a sale is paid, or until when a quote holds. */
 export type Closing = Pick<
@@ -92,7 +93,9 @@ export function checkOut(
 		exemption: exemption && exemptTotal > 0 ? { ...exemption, cabys: undefined } : null,
 		userId: user.id,
 		userName: user.name,
-		approvedBy: coversDiscount(user, priced.highestDiscountPct) ? null : (cart.approval?.approvedBy ?? null),
+		approvedBy: coversDiscount(user, discountAsked(priced.cuts, user).upTo)
+			? null
+			: (cart.approval?.approvedBy ?? null),
 		lines,
 		subtotal,
 		discountTotal,

@@ -5,6 +5,7 @@ import { type Currency, convertAmount, decimal, difference, percentOf, r2, r3, r
 import { Refusal } from "../refusal";
 import { clip } from "../text";
 import type { Day } from "../time";
+import { type Cut, noCut } from "./cuts";
 
 export type SellableItem = Pick<
 	CatalogItem,
@@ -35,8 +36,8 @@ export interface Basket {
 
 export interface PricedBasket extends Totals {
 	lines: Line[];
-	/** The deepest cut on any line, counting lowered prices. A user's limit applies to this. */
-	highestDiscountPct: number;
+	/** One for each line. A user's limit applies to these. */
+	cuts: Cut[];
 }
 
 const MAX_DESCRIPTION = 200;
@@ -121,14 +122,20 @@ function priceLine(line: BasketLine, basket: Basket): Line {
 	};
 }
 
-/** The whole cut from the list price. Two decimals, so that a price typed with tax does not tip over a limit. */
-function depthOfCut(line: BasketLine, priced: Line, basket: Basket): number {
-	if (line.unitPrice === undefined || line.item.openPrice) return priced.discountPct;
-	const listPrice = listPriceOf(line, basket.conversion);
-	if (priced.unitPrice >= listPrice) return priced.discountPct;
-	return r2(
-		decimal(100).minus(decimal(difference(100, priced.discountPct)).times(priced.unitPrice).div(listPrice)),
-	);
+function cutOf(line: BasketLine, priced: Line, { conversion }: Basket): Cut {
+	const { qty, unitPrice, discountPct, lineTotal } = priced;
+	const listPrice =
+		line.unitPrice === undefined || line.item.openPrice ? unitPrice : listPriceOf(line, conversion);
+	const lowered = unitPrice < listPrice;
+	if (!lowered && !discountPct) return noCut;
+	const amount = lowered ? r5(decimal(qty).times(listPrice).minus(lineTotal)) : priced.discount;
+	return {
+		// Two decimals, so that a price typed with tax does not tip over a limit.
+		pct: lowered
+			? r2(decimal(100).minus(decimal(difference(100, discountPct)).times(unitPrice).div(listPrice)))
+			: discountPct,
+		amount: conversion ? convertAmount(amount, conversion.to, conversion.from, conversion.usdToCrc) : amount,
+	};
 }
 
 export function totalsOf(lines: readonly LineAmounts[]): Totals {
@@ -141,13 +148,13 @@ export function totalsOf(lines: readonly LineAmounts[]): Totals {
 
 /** The one place where a sale is priced, for the screen and for the server. */
 export function priceBasket(basket: Basket): PricedBasket {
-	let highestDiscountPct = 0;
+	const cuts: Cut[] = [];
 	const lines = basket.lines.map((line) => {
 		const priced = priceLine(line, basket);
-		highestDiscountPct = Math.max(highestDiscountPct, depthOfCut(line, priced, basket));
+		cuts.push(cutOf(line, priced, basket));
 		return priced;
 	});
-	return { lines, highestDiscountPct, ...totalsOf(lines) };
+	return { lines, cuts, ...totalsOf(lines) };
 }
 
 /** What the customer pays for a line. */

@@ -23,6 +23,7 @@ export const base: Migration = ({ serialKey }) => [
 	`create index "triesByReset" on tries ("resetsAt")`,
 	`create table approvals (
 		"documentId" text not null, kind text not null, "upTo" double precision not null,
+		"givenAway" double precision not null, "saleId" text,
 		"requestedBy" text not null references users (id), "approvedBy" text not null references users (id),
 		"createdAt" bigint not null, primary key ("documentId", kind))`,
 	`create table contacts (

@@ -37,6 +37,8 @@ export interface BaseTables {
 		documentId: string;
 		kind: "discount" | "refund";
 		upTo: number;
+		givenAway: number;
+		saleId: string | null;
 		requestedBy: string;
 		approvedBy: string;
 		createdAt: number;

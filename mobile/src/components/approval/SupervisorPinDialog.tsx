@@ -1,4 +1,4 @@
-import { staffRoutes, supervisorPin } from "@pos/core/api/access";
+import { type Excess, staffRoutes, supervisorPin } from "@pos/core/api/access";
 import { formatMoney, formatQuantity } from "@pos/core/format";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
@@ -10,15 +10,8 @@ import { useFocusOnOpen } from "@/lib/useFocusOnOpen";
 import { useConnection } from "@/services/sync/connection";
 import { useCompany, useUser } from "@/store/session";
 
-export interface ApprovalRequest {
-	documentId: string;
-	kind: "discount" | "refund";
-	/** A percentage for a discount; for a refund, all that is refunded on the sale, in the company's currency. */
-	upTo: number;
-}
-
 interface SupervisorPinDialogProps {
-	request: ApprovalRequest;
+	request: Excess;
 	/** Gets the approver's name, or null if the dialog was closed. */
 	onAnswer: (approvedBy: string | null) => void;
 }
@@ -55,6 +48,11 @@ export function SupervisorPinDialog({ request, onAnswer }: SupervisorPinDialogPr
 			title={t("approval.title")}
 		>
 			<Text color="soft">{reason}</Text>
+			{request.givenAway !== undefined && (
+				<Text weight="semibold">
+					{t("approval.givenAway", { amount: formatMoney(request.givenAway, currency) })}
+				</Text>
+			)}
 			{!online && (
 				<Banner
 					action={{ label: t("common:retry"), onPress: retry }}

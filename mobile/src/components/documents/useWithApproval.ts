@@ -1,3 +1,4 @@
+import type { Excess } from "@pos/core/api/access";
 import type { ReactNode } from "react";
 import { useApproval } from "@/components/approval/useApproval";
 import { isRefusal } from "@/lib/errors";
@@ -14,7 +15,8 @@ export function useWithApproval(): WithApproval {
 		call().catch(async (error: unknown) => {
 			if (!(isRefusal(error, "refund_over_limit") || isRefusal(error, "discount_over_limit"))) throw error;
 			const kind = error.code === "refund_over_limit" ? "refund" : "discount";
-			return (await requestApproval({ documentId, kind, upTo: Number(error.details?.upTo) })) ? call() : null;
+			const { upTo, givenAway, saleId } = error.details as Excess;
+			return (await requestApproval({ documentId, kind, upTo, givenAway, saleId })) ? call() : null;
 		});
 	return { withApproval, approvalDialog };
 }

@@ -51,7 +51,7 @@ export function OrderFooter({ sale, obstacle }: { sale: Sale; obstacle: Refusal 
 				/>
 			</Row>
 			{priced.needsRate && <RateNote required={obstacle?.code === "rate_required"} />}
-			{cart.approval && priced.highestDiscountPct > 0 && (
+			{cart.approval && priced.cuts.some(({ pct }) => pct > 0) && (
 				<Text color="muted" variant="caption">
 					{t("order.approvedBy", { name: cart.approval.approvedBy })}
 				</Text>

@@ -1,4 +1,5 @@
 import { type Checkout, type Closing, checkOut, mayDiscount } from "@pos/core/selling/checkout";
+import { type DiscountAsked, discountAsked } from "@pos/core/selling/cuts";
 import type { ReactNode } from "react";
 import { useDiscountGate } from "@/components/sale/useDiscountGate";
 import type { Sale } from "@/components/sale/useSale";
@@ -63,17 +64,19 @@ export function useIssue(sale: Sale): Issuing {
 			);
 		const expected = expectedWarnings(sale);
 		// A line scanned while the PIN was being typed is not in this total, so the cashier confirms again.
-		const approved = async (upTo: number): Promise<boolean> =>
-			(await approve(upTo)) && currentCart().lines === cart.lines;
+		const approved = async (asked: DiscountAsked): Promise<boolean> =>
+			(await approve(asked)) && currentCart().lines === cart.lines;
 
-		if (!mayDiscount(cart, user, priced.highestDiscountPct) && !(await approved(priced.highestDiscountPct)))
-			return;
+		const asked = discountAsked(priced.cuts, user);
+		if (!mayDiscount(cart, user, asked) && !(await approved(asked))) return;
 		try {
 			await send(checkout(), expected);
 		} catch (error) {
 			// The owner may have lowered the limit a moment ago.
 			if (!isRefusal(error, "discount_over_limit")) throw error;
-			if (await approved(Number(error.details?.upTo))) await send(checkout(), expected);
+			const { upTo, givenAway } = error.details ?? {};
+			if (await approved({ upTo: Number(upTo), givenAway: Number(givenAway) }))
+				await send(checkout(), expected);
 		}
 	}
 

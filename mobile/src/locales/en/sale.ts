@@ -174,6 +174,7 @@ export const sale: typeof spanish = {
 	approval: {
 		title: "Approval",
 		discount: "A discount of {{asked}}% is over your limit of {{limit}}%.",
+		givenAway: "This approves {{amount}} off, before tax.",
 		refund: "Refunding {{asked}} is over your limit of {{limit}}.",
 		pin: "Supervisor PIN",
 		hint: "The owner's, or that of someone with a higher limit.",

@@ -172,6 +172,7 @@ export const sale = {
 	approval: {
 		title: "Autorización",
 		discount: "Un descuento de {{asked}} % supera su límite de {{limit}} %.",
+		givenAway: "Se autoriza una rebaja de {{amount}}, antes de IVA.",
 		refund: "Devolver {{asked}} supera su límite de {{limit}}.",
 		pin: "PIN de supervisor",
 		hint: "El de la persona dueña o de alguien con un límite mayor.",
