@@ -108,7 +108,7 @@ test("the client holds itself to 100 queries a minute, at the real service only"
 			.map((result) => result.reason.kind);
 	const limited = client({ real: true });
 	expect(await faultsIn101(client())).toEqual([]);
-	expect(await faultsIn101(limited)).toEqual(["throttled"]);
+	expect(await faultsIn101(limited)).toEqual(["heldBack"]);
 	ahead += MINUTE_MS;
 	expect(await limited.query(submission)).toEqual({ state: "unknown" });
 });

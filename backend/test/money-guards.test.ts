@@ -155,3 +155,16 @@ test("an approval covers its money, its sale and its hour, while its approver wo
 	await shop.owner.patch(`/staff/${senior.user.id}`, { active: false });
 	await refused(sell(lateDiscount, 1), "discount_over_limit");
 });
+
+test("a 429 sets contingency, and a document with no verdict raises the two-day warning whatever its status", async () => {
+	const shop = await testShop({ now: "2027-01-05T16:00:00Z" });
+	const lines = one(await shop.addProduct());
+	const oldest = async () => (await shop.owner.get("/welcome")).documents.oldest;
+	await shop.sandbox.put("/authority", { verdictDelayMs: 9 * DAY_MS });
+	await shop.reaches(await shop.sell(lines), "sent");
+	expect(await oldest()).toBeNull();
+	await shop.sandbox.put("/authority", { mode: "rateLimited" });
+	await shop.reaches(await shop.sell(lines), "contingency");
+	shop.clock.advance(2 * DAY_MS + HOUR_MS);
+	expect(await oldest()).toMatchObject({ status: "sent", stage: "overdue" });
+});

@@ -2,32 +2,52 @@ import type { Environment } from "@pos/core/api/company";
 import type { DocumentStatus } from "@pos/core/api/documents";
 import type { Unsettled } from "@pos/core/api/welcome";
 import { contingencyTerm } from "@pos/core/selling/contingency";
-import { toIso } from "@pos/core/time";
-import { type SqlBool, sql } from "kysely";
+import { MINUTE_MS, toIso } from "@pos/core/time";
+import { type RawBuilder, type SqlBool, sql } from "kysely";
 import type { Db } from "../db/database";
 
-function describeOldest(createdAt: number, now: number): Unsettled["oldest"] {
-	const { dueAt, stage } = contingencyTerm(createdAt, now);
-	return { createdAt: toIso(createdAt), dueAt: toIso(dueAt), stage };
+/** A document on its usual way to a verdict is no cause for worry before this. */
+const GRACE_MS = 15 * MINUTE_MS;
+
+interface StatusGroup {
+	status: DocumentStatus;
+	count: number;
+	oldestAt: number;
+}
+
+function describeOldest(groups: StatusGroup[], now: number): Unsettled["oldest"] {
+	const [oldest] = groups
+		.filter(
+			({ status, oldestAt }) =>
+				status === "contingency" || (status !== "rejected" && oldestAt <= now - GRACE_MS),
+		)
+		.sort((a, b) => a.oldestAt - b.oldestAt);
+	if (!oldest) return null;
+	const { dueAt, stage } = contingencyTerm(oldest.oldestAt, now);
+	return { status: oldest.status, createdAt: toIso(oldest.oldestAt), dueAt: toIso(dueAt), stage };
 }
 
 export async function readUnsettled(db: Db, env: Environment, now: number): Promise<Unsettled> {
-	const rows = await db
-		.selectFrom("documents")
-		.select(["status", sql<number>`count(*)`.as("count"), sql<number>`min("createdAt")`.as("oldestAt")])
-		.where("env", "=", env)
-		// Spelled as the partial index spells it, so that the planner can use that index.
-		.where(sql<SqlBool>`status in ('contingency', 'error', 'rejected') and resolution is null`)
-		.groupBy("status")
-		.execute();
-	const withStatus = (status: DocumentStatus): (typeof rows)[number] | undefined =>
-		rows.find((row) => row.status === status);
-	const waiting = withStatus("contingency");
+	const groupsWhere = (condition: RawBuilder<SqlBool>): Promise<StatusGroup[]> =>
+		db
+			.selectFrom("documents")
+			.select(["status", sql<number>`count(*)`.as("count"), sql<number>`min("createdAt")`.as("oldestAt")])
+			.where("env", "=", env)
+			.where(condition)
+			.groupBy("status")
+			.execute();
+	// Each is spelled as a partial index spells it, so that the planner can use that index.
+	const groups = [
+		...(await groupsWhere(sql`status in ('contingency', 'error', 'rejected') and resolution is null`)),
+		...(await groupsWhere(sql`status <> 'accepted' and status in ('pending', 'sent')`)),
+	];
+	const countOf = (status: DocumentStatus): number =>
+		groups.find((group) => group.status === status)?.count ?? 0;
 	return {
-		contingency: waiting?.count ?? 0,
-		oldest: waiting ? describeOldest(waiting.oldestAt, now) : null,
-		error: withStatus("error")?.count ?? 0,
-		rejected: withStatus("rejected")?.count ?? 0,
+		contingency: countOf("contingency"),
+		oldest: describeOldest(groups, now),
+		error: countOf("error"),
+		rejected: countOf("rejected"),
 	};
 }
 

@@ -71,6 +71,9 @@ function afterFault(fault: HaciendaFault, stage: DeliveryStage): DeliveryStep {
 		case "unreachable":
 			return tryLater("contingency", null);
 		case "throttled":
+			// A file that is being polled was taken in, and only its verdict is late.
+			return tryLater(stage.polls === 0 ? "contingency" : null, null, fault.retryInMs, stage);
+		case "heldBack":
 			return tryLater(null, null, fault.retryInMs, stage);
 		case "credentials":
 			return tryLater("error", wordRefusal("wrong_api_credentials", undefined, "es"));
@@ -101,7 +104,7 @@ export async function deliver(
 	} catch (error) {
 		if (error instanceof Refusal) return tryLater("error", wordRefusal(error.code, error.details, "es"));
 		if (!(error instanceof HaciendaFault)) throw error;
-		if (error.kind !== "throttled")
+		if (error.kind !== "heldBack")
 			context.log.warn({ err: error, key: submission.key }, "Hacienda took nothing");
 		if (error.kind === "credentials") await noteRefused(context, row, true);
 		return afterFault(error, from);

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { contingencyStages } from "../selling/contingency";
 import { units } from "../units";
-import { paymentMethods } from "./documents";
+import { documentStatuses, paymentMethods } from "./documents";
 import { route } from "./route";
 
 const salesSchema = z.object({
@@ -38,7 +38,15 @@ export type Figures = z.output<typeof figuresSchema>;
 
 const unsettledSchema = z.object({
 	contingency: z.number(),
-	oldest: z.object({ createdAt: z.string(), dueAt: z.string(), stage: z.enum(contingencyStages) }).nullable(),
+	/** The oldest with no verdict: in contingency, or pending, sent or in error for 15 minutes. */
+	oldest: z
+		.object({
+			status: z.enum(documentStatuses),
+			createdAt: z.string(),
+			dueAt: z.string(),
+			stage: z.enum(contingencyStages),
+		})
+		.nullable(),
 	error: z.number(),
 	/** Neither reissued nor cancelled. */
 	rejected: z.number(),

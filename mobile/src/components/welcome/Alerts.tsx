@@ -16,7 +16,7 @@ export function Alerts({ welcome: { documents, keptSales } }: { welcome: Welcome
 			{oldest && oldest.stage !== "inTime" && (
 				<Banner
 					message={t(`alerts.${oldest.stage}`, { due: formatDateTime(oldest.dueAt) })}
-					onPress={() => navigation.navigate("Documents", { status: "contingency" })}
+					onPress={() => navigation.navigate("Documents", { status: oldest.status })}
 					tone={oldest.stage === "overdue" ? "bad" : "warning"}
 				/>
 			)}

@@ -122,7 +122,9 @@ export function Attention({ welcome }: { welcome: Welcome }): ReactNode {
 						count={documents.contingency}
 						hint={
 							documents.oldest
-								? t("contingency.oldest", { age: ageBetween(documents.oldest.createdAt, asOf) })
+								? t(documents.oldest.status === "contingency" ? "contingency.oldest" : "contingency.other", {
+										age: ageBetween(documents.oldest.createdAt, asOf),
+									})
 								: t("contingency.none")
 						}
 						icon={CloudOff}

@@ -54,6 +54,7 @@ export const welcome: typeof spanish = {
 	},
 	contingency: {
 		label: "Documents in contingency",
+		other: "Another has had no verdict for {{age}}",
 		oldest: "The oldest is from {{age}} ago",
 		none: "None waiting for Hacienda",
 	},

@@ -52,6 +52,7 @@ export const welcome = {
 	},
 	contingency: {
 		label: "Documentos en contingencia",
+		other: "Hay otro sin respuesta desde hace {{age}}",
 		oldest: "El más antiguo es de hace {{age}}",
 		none: "Ninguno espera a Hacienda",
 	},
