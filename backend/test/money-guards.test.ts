@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS, HOUR_MS, MINUTE_MS, shopDay, toIso } from "@pos/core/time";
 import { expect, test } from "vitest";
+import { faultsFound } from "./support/faults-found";
 import { testShop } from "./support/test-shop";
 
 const one = (product, qty = 1, more = {}) => [{ productId: product.id, qty, ...more }];
@@ -167,4 +168,30 @@ test("a 429 sets contingency, and a document with no verdict raises the two-day 
 	await shop.reaches(await shop.sell(lines), "contingency");
 	shop.clock.advance(2 * DAY_MS + HOUR_MS);
 	expect(await oldest()).toMatchObject({ status: "sent", stage: "overdue" });
+});
+
+test("the owner gives up a file that Hacienda will not take in, but not one that it holds", async () => {
+	const shop = await testShop();
+	const lines = one(await shop.addProduct());
+	const giveUp = ({ id }) => shop.owner.post(`/documents/${id}/give-up`);
+	await shop.sandbox.put("/authority", { mode: "badRequest" });
+	const turnedAway = await shop.reaches(await shop.sell(lines), "error");
+	await shop.sandbox.put("/authority", { mode: "offline" });
+	await refused(giveUp(turnedAway), "hacienda_not_asked");
+	await shop.sandbox.put("/authority", { mode: "badRequest" });
+	expect((await giveUp(turnedAway)).status).toBe("rejected");
+	expect(
+		await shop.context.database.read.selectFrom("jobs").select("id").where("kind", "=", "delivery").execute(),
+	).toEqual([]);
+	expect(await faultsFound(shop.settings)).toEqual([]);
+
+	await shop.sandbox.put("/authority", { mode: "accept" });
+	await refused(
+		giveUp(
+			await shop.reaches(await shop.owner.post(`/documents/${turnedAway.id}/reissue`, { id: randomUUID() })),
+		),
+		"not_in_error",
+	);
+	await shop.sandbox.put("/authority", { mode: "error" });
+	await refused(giveUp(await shop.reaches(await shop.sell(lines), "error")), "hacienda_holds_document");
 });

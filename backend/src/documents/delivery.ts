@@ -2,7 +2,8 @@ import type { Document, DocumentStatus } from "@pos/core/api/documents";
 import { Refusal } from "@pos/core/refusal";
 import { sql } from "kysely";
 import type { Context } from "../context";
-import type { Tx } from "../db/database";
+import type { Db, Tx } from "../db/database";
+import type { Submission } from "../hacienda/reception";
 import { found } from "../http/errors";
 import { enqueue, type Job, type JobHandler } from "../jobs/job";
 import { type DeliveryStage, type DeliveryStep, deliver, FIRST_STAGE } from "../tax/deliver";
@@ -35,9 +36,10 @@ async function saveStep(
 	{ status, message, replyXml }: DeliveryStep,
 ): Promise<void> {
 	if (!status || (status === document.status && message === document.authorityMessage)) return;
-	await sql`update documents set status = ${status}, "authorityMessage" = ${message} where seq = ${seq}`.execute(
-		tx.db,
-	);
+	const { rows } = await sql`update documents set status = ${status}, "authorityMessage" = ${message}
+		where seq = ${seq} and status not in ('accepted', 'rejected') returning seq`.execute(tx.db);
+	// It was settled while this step was under way.
+	if (rows.length === 0) return;
 	if (replyXml && isSettled(status)) {
 		await sql`insert into "documentReplies" (seq, xml) values (${seq}, ${packXml(replyXml)})`.execute(tx.db);
 	}
@@ -45,22 +47,21 @@ async function saveStep(
 	tx.announce("documents");
 }
 
+export async function submissionOf(db: Db, document: Document): Promise<Submission & Pick<Document, "env">> {
+	const { id, env, key, createdAt, issuer, customer } = document;
+	const xml = (await readDocumentFiles(db, id))?.xml;
+	const receiver =
+		customer?.idType && customer.idNumber ? { idType: customer.idType, idNumber: customer.idNumber } : null;
+	return { env, key: found(key), xml: found(xml), issuedAt: createdAt, issuer, receiver };
+}
+
 export const deliverDocument =
 	(context: Context): JobHandler<Delivery> =>
 	async ({ documentId, stage }, run) => {
 		const { read } = context.database;
 		const record = found(await findRecord(read, documentId));
-		const { env, key, status, createdAt, issuer, customer } = record.document;
-		if (isSettled(status)) return;
-		const xml = (await readDocumentFiles(read, documentId))?.xml;
-		const receiver =
-			customer?.idType && customer.idNumber ? { idType: customer.idType, idNumber: customer.idNumber } : null;
-		const step = await deliver(
-			context,
-			{ env, key: found(key), xml: found(xml), issuedAt: createdAt, issuer, receiver },
-			stage,
-			run,
-		);
+		if (isSettled(record.document.status)) return;
+		const step = await deliver(context, await submissionOf(read, record.document), stage, run);
 		// A call cut short by a shutdown says nothing about Hacienda.
 		run.signal.throwIfAborted();
 		return {

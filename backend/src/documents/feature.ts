@@ -11,6 +11,7 @@ import { documentPdf } from "../printing/document-pdf";
 import { resumeOnNewCredentials } from "../tax/deliver";
 import { readAdjustments } from "./adjustments";
 import { deliverDocument, deliveryJob, resendDocument } from "./delivery";
+import { giveUpDocument } from "./give-up";
 import { discardKeptSale, issueKeptSale, issueOrKeep, keepSale, listKeptSales } from "./kept-sales";
 import { listDocuments } from "./list";
 import { documentMailJob, mailDocument, requestMail } from "./mail";
@@ -50,6 +51,7 @@ export const documents: Feature = ({ context, handle }) => {
 	}));
 
 	handle(documentRoutes.resend, ({ params }) => database.write((tx) => resendDocument(tx, params.id)));
+	handle(documentRoutes.giveUp, ({ params }) => giveUpDocument(context, params.id));
 	handle(documentRoutes.email, async ({ params, body }) => {
 		await database.write((tx) => requestMail(tx, params.id, body.to, body.requestId));
 		return { ok: true };

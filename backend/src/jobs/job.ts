@@ -33,6 +33,9 @@ interface Timing {
 	runAt?: number;
 }
 
+/** How a job with a key is found in its table. */
+export const storedKey = (job: Pick<Job<unknown>, "kind">, key: string): string => `${job.kind}:${key}`;
+
 /** Writes a job in the transaction that causes it. */
 export async function enqueue<Payload>(
 	tx: Tx,
@@ -40,7 +43,7 @@ export async function enqueue<Payload>(
 	payload: Payload,
 	timing: Timing = {},
 ): Promise<void> {
-	const key = timing.key === undefined ? null : `${job.kind}:${timing.key}`;
+	const key = timing.key === undefined ? null : storedKey(job, timing.key);
 	await sql`insert into jobs (kind, key, payload, "runAt", "leasedUntil", attempts, revision)
 		values (${job.kind}, ${key}, ${JSON.stringify(payload ?? null)}, ${timing.runAt ?? tx.now}, 0, 0, 0)
 		on conflict (key) do update set "runAt" = excluded."runAt", revision = jobs.revision + 1`.execute(tx.db);

@@ -302,6 +302,14 @@ export const documentRoutes = {
 		params: byId,
 		reply: documentSchema,
 	}),
+	giveUp: route({
+		method: "POST",
+		path: "/documents/:id/give-up",
+		summary: "Mark a document in error as rejected, if Hacienda says that it does not hold it",
+		access: "manage",
+		params: byId,
+		reply: documentSchema,
+	}),
 	email: route({
 		method: "POST",
 		path: "/documents/:id/email",

@@ -44,4 +44,8 @@ export const documentsRefusals = {
 	exemption_not_the_sales: { status: 409, es: "La exoneración del cliente ya no es la de esta venta. Cobre los cargos con impuesto o en una factura nueva.", en: "The customer's exemption is no longer this sale's. Charge with tax, or on a new invoice." },
 	rate_out_of_range: { status: 422, es: "El tipo de cambio debe estar entre ₡{{min}} y ₡{{max}} por dólar.", en: "The exchange rate must be between ₡{{min}} and ₡{{max}} to the dollar." },
 	price_too_old: { status: 422, es: "«{{name}}» se vendió a un precio que cambió el {{day}}.", en: "“{{name}}” was sold at a price that changed on {{day}}." },
+	not_in_error: { status: 409, es: "Solo un documento con error se puede dar por rechazado.", en: "Only a document in error can be marked as rejected." },
+	hacienda_not_asked: { status: 409, es: "Hacienda no respondió si tiene el documento. Inténtelo más tarde.", en: "Hacienda did not say whether it has the document. Try again later." },
+	hacienda_holds_document: { status: 409, es: "Hacienda sí tiene este documento. Hay que esperar su respuesta.", en: "Hacienda does have this document. Wait for its verdict." },
+	delivery_under_way: { status: 409, es: "El documento se está enviando en este momento. Inténtelo en un minuto.", en: "The document is being sent right now. Try again in a minute." },
 } satisfies RefusalTable;

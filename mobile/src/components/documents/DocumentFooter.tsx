@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button, confirm, toast, toastError } from "@/components/ui";
 import { useRouteMutation } from "@/lib/routeHooks";
 import { useAppNavigation } from "@/navigation/types";
+import { useMay } from "@/store/session";
 import { CreditNoteDialog } from "./CreditNoteDialog";
 import { DebitNoteDialog } from "./DebitNoteDialog";
 import { documentName, isSale } from "./labels";
@@ -38,10 +39,28 @@ function CancelButton({ document }: { document: Document }): ReactNode {
 	);
 }
 
+function GiveUpButton({ document }: { document: Document }): ReactNode {
+	const { t } = useTranslation("documents");
+	const giveUp = useRouteMutation(documentRoutes.giveUp, ["documents"]);
+	async function ask(): Promise<void> {
+		const agreed = await confirm({
+			title: documentName(document),
+			message: t("standing.giveUpMessage"),
+			confirmLabel: t("standing.giveUp"),
+			danger: true,
+		});
+		if (agreed) await giveUp.mutateAsync({ params: { id: document.id } }).catch(toastError);
+	}
+	return (
+		<Button grow label={t("standing.giveUp")} loading={giveUp.isPending} onPress={ask} variant="secondary" />
+	);
+}
+
 /** The next steps that the document's state allows. */
 export function DocumentFooter({ document, adjustments: { returnable }, onOpen }: OpenDocument): ReactNode {
 	const { t } = useTranslation("documents");
 	const navigation = useAppNavigation();
+	const manages = useMay("manage");
 	const [dialog, setDialog] = useState<"credit" | "debit" | "reissue" | null>(null);
 	const { id, type, status, resolution } = document;
 	const issuing = {
@@ -62,6 +81,7 @@ export function DocumentFooter({ document, adjustments: { returnable }, onOpen }
 					variant={resolution ? "secondary" : "primary"}
 				/>
 			)}
+			{status === "error" && manages && <GiveUpButton document={document} />}
 			{(status === "contingency" || status === "error") && <ResendButton id={id} />}
 			{status === "accepted" && isSale(document) && (
 				<>

@@ -88,6 +88,9 @@ export const documents: typeof spanish = {
 		valid: "The prices hold until {{day}}.",
 		expired: "It expired on {{day}}. You can sell it at today's prices.",
 		converted: "This quote has been sold.",
+		giveUp: "Mark as rejected",
+		giveUpMessage:
+			"Hacienda will be asked. If it does not have it, it is no longer sent and becomes rejected, for you to reissue or cancel.",
 		says: "Hacienda: {{text}}",
 		resend: "Resend",
 		resending: "Resending to Hacienda. The status changes as soon as it answers.",

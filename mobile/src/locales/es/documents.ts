@@ -86,6 +86,9 @@ export const documents = {
 		valid: "Los precios valen hasta el {{day}}.",
 		expired: "Venció el {{day}}. Puede venderla a los precios de hoy.",
 		converted: "Esta proforma ya se vendió.",
+		giveUp: "Dar por rechazado",
+		giveUpMessage:
+			"Se le preguntará a Hacienda. Si no lo tiene, dejará de enviarse y quedará rechazado, para que usted lo reemita o lo anule.",
 		says: "Hacienda: {{text}}",
 		resend: "Reenviar",
 		resending: "Reenviando a Hacienda. El estado cambia en cuanto responda.",
