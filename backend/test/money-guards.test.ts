@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS, HOUR_MS, MINUTE_MS, shopDay, toIso } from "@pos/core/time";
+import { strFromU8, unzipSync } from "fflate";
 import { expect, test } from "vitest";
 import { faultsFound } from "./support/faults-found";
 import { testShop } from "./support/test-shop";
@@ -194,4 +195,18 @@ test("the owner gives up a file that Hacienda will not take in, but not one that
 	);
 	await shop.sandbox.put("/authority", { mode: "error" });
 	await refused(giveUp(await shop.reaches(await shop.sell(lines), "error")), "hacienda_holds_document");
+});
+
+test("the month's sheet is in colones, beside the original currency", async () => {
+	const shop = await testShop();
+	await shop.sandbox.put("/rates", { mode: "up", usdToCrc: 500 });
+	const { createdAt } = await shop.sell(one(await shop.addProduct()), { currency: "USD" });
+	const files = unzipSync(await shop.owner.get(`/documents/export?month=${shopDay(createdAt).slice(0, 7)}`));
+	const [headings, row] = strFromU8(Object.values(files)[0])
+		.split("\r\n")
+		.map((line) => line.split(";"));
+	const cells = ["Subtotal", "IVA 13 %", "Total", "Moneda original", "Tipo de cambio", "Total original"].map(
+		(heading) => row[headings.indexOf(heading)].replace(",", "."),
+	);
+	expect(cells).toEqual(["1000", "130", "1130", "USD", "500", "2.26"]);
 });

@@ -5,7 +5,7 @@ import type { Document } from "@pos/core/api/documents";
 import { formatDateTime, monthBounds } from "@pos/core/calendar";
 import { documentText, statusWords } from "@pos/core/locales/documents";
 import { receiptWording } from "@pos/core/locales/receipt";
-import { sum } from "@pos/core/money";
+import { convertAmount, sum } from "@pos/core/money";
 import { startOfShopDay } from "@pos/core/time";
 import { taxRates } from "@pos/core/units";
 import { Zip, ZipDeflate } from "fflate";
@@ -37,9 +37,10 @@ async function* documentsOf(db: Db, env: Environment, month: string): AsyncGener
 	}
 }
 
-/** Signed so that a column adds up to the month: credit notes subtract, and a rejected document is void. */
+/** In colones and signed, so that a column adds up to the month: credit notes subtract, and a rejected document is void. */
 function toSheetRow(document: Document): WrittenRow {
 	const say = receiptWording("es");
+	const { currency, exchangeRate } = document;
 	const sign = document.status === "rejected" ? 0 : document.type === "creditNote" ? -1 : 1;
 	const byRate = taxRates.flatMap((rate) => {
 		const lines = document.lines.filter((line) => line.taxRatePct === rate);
@@ -62,9 +63,10 @@ function toSheetRow(document: Document): WrittenRow {
 		statusWords[document.status].es,
 		document.customer?.name ?? null,
 		document.customer?.idNumber ?? null,
-		document.currency,
-		document.exchangeRate,
-		...amounts.map((amount) => amount * sign + 0),
+		...amounts.map((amount) => convertAmount(amount * sign + 0, currency, "CRC", exchangeRate)),
+		currency,
+		exchangeRate,
+		document.total * sign + 0,
 		document.creditDays
 			? documentText.onCredit
 			: document.payments.map(({ method }) => say(method)).join(" + "),

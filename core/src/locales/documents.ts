@@ -34,8 +34,8 @@ export const documentText = {
 	exportName: (month: string): string => `documentos-${month}`,
 	// biome-ignore format: one row
 	exportHeadings: [
-		"Fecha", "Tipo", "Consecutivo", "Clave", "Estado", "Cliente", "Identificación", "Moneda", "Tipo de cambio", "Subtotal",
+		"Fecha", "Tipo", "Consecutivo", "Clave", "Estado", "Cliente", "Identificación", "Subtotal",
 		"Descuento", "Base exenta", "Base 1 %", "IVA 1 %", "Base 2 %", "IVA 2 %", "Base 4 %", "IVA 4 %", "Base 13 %", "IVA 13 %",
-		"IVA exonerado", "IVA", "Total", "Medio de pago", "Referencia",
+		"IVA exonerado", "IVA", "Total", "Moneda original", "Tipo de cambio", "Total original", "Medio de pago", "Referencia",
 	],
 };

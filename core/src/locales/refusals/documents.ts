@@ -48,4 +48,5 @@ export const documentsRefusals = {
 	hacienda_not_asked: { status: 409, es: "Hacienda no respondió si tiene el documento. Inténtelo más tarde.", en: "Hacienda did not say whether it has the document. Try again later." },
 	hacienda_holds_document: { status: 409, es: "Hacienda sí tiene este documento. Hay que esperar su respuesta.", en: "Hacienda does have this document. Wait for its verdict." },
 	delivery_under_way: { status: 409, es: "El documento se está enviando en este momento. Inténtelo en un minuto.", en: "The document is being sent right now. Try again in a minute." },
+	exemption_needs_article: { status: 400, es: "Este tipo de exoneración necesita el artículo de la ley.", en: "This type of exemption needs the law's article." },
 } satisfies RefusalTable;

@@ -1,5 +1,5 @@
 import { type Contact, type Exemption, newContactSchema } from "@pos/core/api/contacts";
-import type { IdType } from "@pos/core/api/fields";
+import { because, type IdType } from "@pos/core/api/fields";
 import { shopDay } from "@pos/core/time";
 import { z } from "zod";
 import type { FormOf } from "@/components/ui";
@@ -19,6 +19,9 @@ export interface ContactFields
 export const namesOther = ({ docType, institution }: Exemption): boolean =>
 	docType === "99" || institution === "99";
 
+/** Hacienda wants the law's article on these types. The server takes a contact without it. */
+const needsArticle = ({ docType }: Exemption): boolean => ["02", "03", "08"].includes(docType);
+
 const statedExemption = ({ exemption, measure }: ContactFields): Exemption => ({
 	...exemption,
 	otherDescription: namesOther(exemption) ? (exemption.otherDescription ?? "") : null,
@@ -35,7 +38,18 @@ const toContact = (fields: ContactFields): z.input<typeof newContactSchema> => (
 });
 
 /** The form's fields, held to the server's rules. */
-export const contactFieldsSchema = z.custom<ContactFields>().transform(toContact).pipe(newContactSchema);
+export const contactFieldsSchema = z
+	.custom<ContactFields>()
+	.transform(toContact)
+	.pipe(
+		newContactSchema.refine(
+			({ exemption }) => !exemption || !needsArticle(exemption) || exemption.article != null,
+			{
+				...because("exemption_needs_article"),
+				path: ["exemption", "article"],
+			},
+		),
+	);
 
 export type ContactFormState = FormOf<typeof contactFieldsSchema>;
 
