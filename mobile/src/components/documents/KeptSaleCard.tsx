@@ -57,6 +57,7 @@ export function KeptSaleCard({ sale, onReview }: { sale: KeptSale; onReview: () 
 	return (
 		<Card>
 			<Text variant="subheading">{`${t(`types.${type}`)} · ${formatDateTime(soldAt)} · ${sale.sellerName}`}</Text>
+			{sale.sentBy && <Text color="muted" variant="caption">{`${t("detail.sentBy")}: ${sale.sentBy}`}</Text>}
 			<Cause sale={sale} />
 			<Stack gap="xxs">
 				{lines.slice(0, LINES_ON_CARD).map((line, place) => (
