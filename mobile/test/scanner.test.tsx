@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { addScanListener } from "@/components/scan/scanListeners";
 import { NumberField } from "@/components/ui";
+import { listenForEnter } from "@/devices/enterKey";
 import { KeyboardScanner } from "@/devices/keyboardScanner";
 
 let scans;
@@ -64,4 +65,19 @@ test("with no field in focus a hidden one takes the scan, only while a screen li
 	expect(scans).toEqual(["TOR-08"]);
 	act(stopListening);
 	expect(hidden()).toBeNull();
+});
+
+test("Enter alone moves the sale on, but not the second Enter that a scanner ends with", () => {
+	render(<KeyboardScanner />);
+	const hidden = screen.getByTestId("keyboard-scanner", { includeHiddenElements: true });
+	const enter = (text) => fireEvent(hidden, "submitEditing", { nativeEvent: { text } });
+	const stop = listenForEnter(submitted);
+	enter("TOR-08");
+	enter("");
+	expect(submitted).not.toHaveBeenCalled();
+	jest.advanceTimersByTime(300);
+	enter("");
+	stop();
+	enter("");
+	expect([scans, submitted.mock.calls.length]).toEqual([["TOR-08"], 1]);
 });

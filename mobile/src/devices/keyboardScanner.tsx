@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { ScanBurst } from "@/components/scan/scanBurst";
 import { currentScanListener, useScanListeners } from "@/components/scan/scanListeners";
+import { reportEnter } from "./enterKey";
 
 // On a phone React Native reports hardware keys only to the focused text field. So every field watches its own
 // text for a scan, and a hidden one holds the focus while no other does.
@@ -9,6 +10,8 @@ import { currentScanListener, useScanListeners } from "@/components/scan/scanLis
 type FieldProps = Pick<TextInputProps, "value" | "onChangeText" | "onSubmitEditing">;
 
 const REFOCUS_MS = 400;
+/** Some scanners end with two Enters, and the second must not open the payment. Keys reach JavaScript late here. */
+const SECOND_ENTER_MS = 150;
 
 /** What was typed to turn one text into the other, wherever the caret was. */
 function inserted(before: string, after: string): string {
@@ -50,6 +53,7 @@ export function useScanAwareField(field: FieldProps): FieldProps {
 
 function HiddenField(): ReactNode {
 	const input = useRef<TextInput>(null);
+	const scannedAt = useRef(0);
 	const [value, setValue] = useState("");
 
 	useEffect(() => {
@@ -73,7 +77,10 @@ function HiddenField(): ReactNode {
 			onSubmitEditing={({ nativeEvent }) => {
 				setValue("");
 				const code = nativeEvent.text.trim();
-				if (code) currentScanListener()?.(code);
+				if (code) {
+					scannedAt.current = Date.now();
+					currentScanListener()?.(code);
+				} else if (Date.now() - scannedAt.current > SECOND_ENTER_MS) reportEnter();
 			}}
 			ref={input}
 			showSoftInputOnFocus={false}

@@ -2,6 +2,7 @@ import { type Cart, cartSchema, emptyCart } from "@pos/core/selling/cart";
 import { z } from "zod";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
+import { page } from "@/devices/page";
 import { newId } from "@/lib/ids";
 import { persisted } from "@/lib/storage";
 
@@ -11,10 +12,13 @@ const storedSchema = z.object({
 	sending: z.boolean(),
 });
 
+// A browser makes no ids over plain HTTP, where the app shows only its notice about HTTPS.
+const firstId = page.isSecure ? newId() : "";
+
 /** The sale being built, kept across a restart. */
 export const useCart = create<z.output<typeof storedSchema>>()(
 	persist(
-		(): z.output<typeof storedSchema> => ({ cart: emptyCart(newId()), sending: false }),
+		(): z.output<typeof storedSchema> => ({ cart: emptyCart(firstId), sending: false }),
 		persisted("cart", storedSchema),
 	),
 );

@@ -26,7 +26,7 @@ export function ProductPicker({
 }: PropsWithChildren<ProductPickerProps>): ReactNode {
 	const { t } = useTranslation("sale");
 	const [search, setSearch] = useState(emptySearch);
-	const { items, loadMore, loading } = useCatalogSearch(search);
+	const { items, key, loadMore, loading } = useCatalogSearch(search);
 
 	const input = useRef<TextInput>(null);
 	useFocusOnOpen(() => input.current?.focus());
@@ -57,6 +57,7 @@ export function ProductPicker({
 					keyOf={(item) => item.id}
 					onEndReached={loadMore}
 					renderItem={(item) => <ProductRow item={item} onPress={() => onPick(item, null)} />}
+					toTopOn={key}
 				/>
 			)}
 		</Dialog>

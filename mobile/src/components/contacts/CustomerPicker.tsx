@@ -93,6 +93,7 @@ export function CustomerPicker({ chosenId, onPick, onClose }: CustomerPickerProp
 						trailing={customer.exemption && <Badge label={t("customer.exempt")} tone="info" />}
 					/>
 				)}
+				toTopOn={q}
 			/>
 			{editing && (
 				<ContactForm

@@ -64,6 +64,7 @@ export function ProductTable({ results, selectedId, onPress, filters, empty }: P
 			onEndReached={results.loadMore}
 			renderItem={(item) => <ProductRow item={item} onPress={onPress} />}
 			table={{ columns, onPress, isSelected: (item) => item.id === selectedId }}
+			toTopOn={results.key}
 		/>
 	);
 }

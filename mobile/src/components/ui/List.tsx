@@ -1,10 +1,13 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Stack, useWide } from "./Layout";
 import { EmptyState, type EmptyStateProps, ErrorState, Skeleton, Spinner, StaleBanner } from "./States";
 import { type Column, TableHead, TableRow } from "./Table";
+
+/** About one row, in pixels. Each key press in a search draws these rows too. */
+const DRAWN_AHEAD = 100;
 
 interface Table<Item> {
 	columns: Column<Item>[];
@@ -23,6 +26,8 @@ interface ListLook<Item> {
 	numColumns?: number;
 	/** Scrolls away with the rows. */
 	header?: ReactElement;
+	/** The list goes back to its top when this changes. Give it the search, so that the best match is in view. */
+	toTopOn?: unknown;
 }
 
 interface ListProps<Item> extends ListLook<Item> {
@@ -40,11 +45,14 @@ export function List<Item>({
 	empty,
 	numColumns = 1,
 	header,
+	toTopOn,
 	onEndReached,
 	loadingMore,
 }: ListProps<Item>): ReactNode {
 	const shownTable = useWide() ? table : undefined;
 	const grid = !shownTable && numColumns > 1;
+	const list = useRef<FlashListRef<Item>>(null);
+	useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [toTopOn]);
 	if (items.length === 0) {
 		return (
 			<ScrollView contentContainerStyle={styles.fill} keyboardShouldPersistTaps="handled">
@@ -70,6 +78,7 @@ export function List<Item>({
 			{shownTable && <TableHead columns={shownTable.columns} />}
 			<FlashList
 				data={items}
+				drawDistance={DRAWN_AHEAD}
 				key={grid ? numColumns : 1}
 				keyboardShouldPersistTaps="handled"
 				// When a list shrinks, FlashList can still ask for a row past its new end.
@@ -80,6 +89,7 @@ export function List<Item>({
 				maintainVisibleContentPosition={{ disabled: true }}
 				numColumns={grid ? numColumns : 1}
 				onEndReached={onEndReached}
+				ref={list}
 				renderItem={(info) => (info.item === undefined ? null : row(info))}
 			/>
 		</Stack>

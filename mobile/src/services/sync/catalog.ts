@@ -19,6 +19,8 @@ export interface CatalogQuery {
 
 export interface CatalogResults {
 	items: CatalogItem[];
+	/** Changes with the query and not with the stock: a `List`'s `toTopOn`. */
+	key: string;
 	more: boolean;
 	loadMore: () => void;
 	/** No results yet because the catalogue is still being read or fetched. */
@@ -65,7 +67,7 @@ export function useCatalogSearch(query: CatalogQuery): CatalogResults {
 	const loadMore = useCallback(() => {
 		if (more) setPaging({ key, pages: pages + 1 });
 	}, [more, key, pages]);
-	return { items, more, loadMore, loading: useCatalogLoading() && items.length === 0 };
+	return { items, key, more, loadMore, loading: useCatalogLoading() && items.length === 0 };
 }
 
 export const getCatalogItem = (id: string): CatalogItem | undefined => replica.shown.get(id);
