@@ -3,7 +3,7 @@ import type { Document, DocumentWarning } from "@pos/core/api/documents";
 import { addDays } from "@pos/core/calendar";
 import { formatAmount, formatMoney } from "@pos/core/format";
 import { warningWords } from "@pos/core/locales/documents";
-import { type Currency, MAX_AMOUNT, r2 } from "@pos/core/money";
+import { type Currency, convertAmount, MAX_AMOUNT, r2 } from "@pos/core/money";
 import { Refusal } from "@pos/core/refusal";
 import { discountAsked } from "@pos/core/selling/cuts";
 import { type Basket, type PricedBasket, priceBasket } from "@pos/core/selling/pricing";
@@ -43,7 +43,11 @@ function chooseRate({ request, rate, overruled }: Order): { usdToCrc: number; st
 	return { usdToCrc: typed, stale: false };
 }
 
-function refuseBadAmounts(priced: PricedBasket, { request }: Order, currency: Currency): void {
+function refuseBadAmounts(
+	priced: PricedBasket,
+	{ request, company }: Order,
+	{ currency, usdToCrc }: Pick<PricingTerms, "currency" | "usdToCrc">,
+): void {
 	const free = priced.lines.findIndex((line) => line.unitPrice === 0);
 	if (free >= 0) {
 		throw new Refusal("product_without_price", {
@@ -53,6 +57,10 @@ function refuseBadAmounts(priced: PricedBasket, { request }: Order, currency: Cu
 	}
 	if (Math.max(priced.subtotal, priced.total) > MAX_AMOUNT) {
 		throw new Refusal("total_too_large", { max: formatMoney(MAX_AMOUNT, currency) });
+	}
+	// The day's sums are kept in the company's currency.
+	if (usdToCrc && convertAmount(priced.total, currency, company.currency, usdToCrc) > MAX_AMOUNT) {
+		throw new Refusal("total_too_large", { max: formatMoney(MAX_AMOUNT, company.currency) });
 	}
 	if (request.shownTotal !== undefined && r2(request.shownTotal) !== r2(priced.total)) {
 		throw new Refusal("total_changed", { total: formatMoney(priced.total, currency) });
@@ -86,7 +94,7 @@ export async function priceOrder(
 		conversion: usdToCrc ? { from: company.currency, to: currency, usdToCrc } : undefined,
 	};
 	const priced = priceBasket(basket);
-	refuseBadAmounts(priced, order, currency);
+	refuseBadAmounts(priced, order, { currency, usdToCrc });
 
 	const { cuts, ...amounts } = priced;
 	const ownCuts = cuts.filter(

@@ -34,7 +34,16 @@ interface Totals {
 	held: number;
 }
 
-type TotalsRow = { id: string; stock: number; held: number; isService: Flag };
+type TotalsRow = Totals & { id: string; isService: Flag };
+
+/** 15 digits, the most that a number holds exactly. Packs and repeated lines can multiply their way past it. */
+const MAX_TOTAL = storeQuantity(999_999_999_999);
+
+function refuseOverflow(totals: Iterable<Totals>): void {
+	for (const { stock, sold, held } of totals) {
+		if (Math.max(Math.abs(stock), Math.abs(sold), held) > MAX_TOTAL) throw new Refusal("stock_too_large");
+	}
+}
 
 /** The only statement that changes a product's running totals. Everything here is in stored units. */
 async function addToTotals(
@@ -44,6 +53,7 @@ async function addToTotals(
 ): Promise<Map<string, TotalsRow>> {
 	const after = new Map<string, TotalsRow>();
 	if (changes.size === 0) return after;
+	refuseOverflow(changes.values());
 	let version = await reserveVersions(tx, changes.size);
 	for (const chunk of inChunks([...changes])) {
 		const values = chunk.map(
@@ -54,10 +64,11 @@ async function addToTotals(
 			with changes (product, "addStock", "addSold", "addHeld", "newVersion") as (values ${sql.join(values)})
 			update products set stock = stock + "addStock" * (1 - "isService"), sold = sold + "addSold",
 				held = held + "addHeld", version = "newVersion" ${sql.raw(onPaper ? `, "onPaper" = 1` : "")}
-			from changes where id = product returning id, stock, held, "isService"`.execute(tx.db);
+			from changes where id = product returning id, stock, sold, held, "isService"`.execute(tx.db);
 		for (const row of rows) after.set(row.id, row);
 	}
 	if (after.size < changes.size) throw new Refusal("unknown_product");
+	refuseOverflow(after.values());
 	return after;
 }
 
