@@ -10,6 +10,7 @@ import type { z } from "zod";
 import type { Tx } from "../db/database";
 import { found } from "../http/errors";
 import type { Feature } from "../http/feature";
+import { readPicture } from "../printing/print-logo";
 import { currentCompany, findCompany, publicUrlOf, requireCompany, saveCompany } from "./company";
 import { readLogo, replaceLogo, toLogo } from "./logo";
 
@@ -49,9 +50,11 @@ export const company: Feature = ({ context, handle }) => {
 	handle(companyRoutes.save, async ({ body }) =>
 		toReply(await database.write((tx) => setUpCompany(tx, body))),
 	);
-	handle(companyRoutes.setLogo, async ({ file }) =>
-		toReply(await database.write((tx) => replaceLogo(tx, toLogo(file)))),
-	);
+	handle(companyRoutes.setLogo, async ({ file }) => {
+		const logo = toLogo(file);
+		await readPicture(context, file);
+		return toReply(await database.write((tx) => replaceLogo(tx, logo)));
+	});
 	handle(companyRoutes.removeLogo, async () => toReply(await database.write((tx) => replaceLogo(tx, null))));
 	handle(companyRoutes.logo, async ({ reply }) => {
 		const { bytes, contentType } = found(await readLogo(database.read, await currentCompany(context)));

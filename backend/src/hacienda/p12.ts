@@ -6,11 +6,33 @@ export interface KeyPems {
 	certificate: string;
 }
 
+/** Real keys stretch their PIN over 2,048 to 100,000 rounds. A damaged count would keep the server busy for hours. */
+const MAX_ROUNDS = 200_000;
+
+const { INTEGER, OCTETSTRING } = forge.asn1.Type;
+
+/** A count of rounds is the integer that follows a salt. */
+function asksTooManyRounds({ type, value }: forge.asn1.Asn1): boolean {
+	if (Array.isArray(value)) {
+		return value.some((part, place) =>
+			part.type === INTEGER && value[place - 1]?.type === OCTETSTRING
+				? Number.parseInt(forge.util.bytesToHex(String(part.value)), 16) > MAX_ROUNDS
+				: asksTooManyRounds(part),
+		);
+	}
+	try {
+		return type === OCTETSTRING && asksTooManyRounds(forge.asn1.fromDer(value));
+	} catch {
+		// Salts and encrypted bytes are not ASN.1.
+		return false;
+	}
+}
+
 function parse(file: Uint8Array): forge.asn1.Asn1 {
 	try {
 		const tree = forge.asn1.fromDer(Buffer.from(file).toString("binary"));
 		// A P12 is a sequence that starts with its version, 3. Certificates and bare keys are ASN.1 too.
-		if (Array.isArray(tree.value) && tree.value[0]?.value === "\x03") return tree;
+		if (Array.isArray(tree.value) && tree.value[0]?.value === "\x03" && !asksTooManyRounds(tree)) return tree;
 	} catch {
 		// Refused below.
 	}

@@ -6,6 +6,7 @@ import type { z } from "zod";
 import type { Config } from "../config";
 import { sendError } from "./errors";
 import { serveOpenApi } from "./openapi";
+import { refuseOversized } from "./oversized";
 import { MEGABYTE } from "./routing";
 import { serveWebApp } from "./web-app";
 
@@ -22,10 +23,15 @@ function readBodies(app: FastifyInstance): void {
 	app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
 }
 
+/** `?q=&mode=` leaves both to their defaults. */
+const withoutBlanks = (query: object): object =>
+	Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+
 function applySchemas(app: FastifyInstance, checkReplies: boolean): void {
-	app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+	app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
 		try {
-			return { value: parseInput(schema, input) };
+			refuseOversized(input);
+			return { value: parseInput(schema, httpPart === "querystring" ? withoutBlanks(input) : input) };
 		} catch (error) {
 			return { error: error as Error };
 		}

@@ -1,9 +1,15 @@
+import { inflateSync } from "node:zlib";
 import type { PrintLogo, Raster } from "@pos/core/api/printing";
+import { Refusal } from "@pos/core/refusal";
 import { imageMeta } from "image-meta";
 import { Jimp } from "jimp";
 
 /** A small file can unpack to gigabytes. A phone's photograph has 12 to 50 million. */
 const MAX_PIXELS = 52_000_000;
+/** Four channels of 16 bits, and a byte that starts each row. */
+const MAX_BYTES_A_PIXEL = 9;
+
+type Box = { w: number; h: number };
 const PAGE_BOX = { w: 640, h: 280 };
 /** 40 by 20 mm at a printer's 8 dots a millimetre: fits both rolls, and crosses Bluetooth in seconds. */
 const ROLL_BOX = { w: 320, h: 160 };
@@ -36,14 +42,37 @@ function toRaster(grey: { width: number; height: number; data: Buffer }): Raster
 	return { width: rowBytes * 8, height: grey.height, bits: bits.toString("base64") };
 }
 
-/** Redraws an uploaded picture for pages and rolls, so that neither meets the file itself. Throws if it is unreadable. */
-export async function prepareLogo(file: Uint8Array): Promise<PrintLogo> {
-	const { width = 0, height = 0 } = imageMeta(file);
-	if (width * height > MAX_PIXELS) throw new Error(`The logo has ${width} × ${height} pixels.`);
-	const picture = await Jimp.fromBuffer(Buffer.from(file), { "image/jpeg": { maxMemoryUsageInMB: 1024 } });
+/** Throws if a PNG's data unpacks to more than its pixels can need. The decoder sets no such bound when it is interlaced. */
+function assertDataFits(png: Buffer, pixels: number): void {
+	const data: Buffer[] = [];
+	for (let at = 8; at + 8 <= png.length; at += 12 + png.readUInt32BE(at)) {
+		if (png.toString("latin1", at + 4, at + 8) === "IDAT")
+			data.push(png.subarray(at + 8, at + 8 + png.readUInt32BE(at)));
+	}
+	inflateSync(Buffer.concat(data), { maxOutputLength: MAX_BYTES_A_PIXEL * pixels });
+}
+
+/** A sliver of a picture still keeps one dot across. */
+function sizeWithin({ width, height }: { width: number; height: number }, box: Box): Box {
+	const scale = Math.min(box.w / width, box.h / height);
+	return { w: Math.max(1, Math.round(width * scale)), h: Math.max(1, Math.round(height * scale)) };
+}
+
+async function redraw(file: Buffer): Promise<PrintLogo> {
+	const { type, width = 0, height = 0 } = imageMeta(file);
+	if (width * height > MAX_PIXELS)
+		throw new Refusal("image_too_large", { field: "logo", megapixels: MAX_PIXELS / 1e6 });
+	if (type === "png") assertDataFits(file, width * height);
+	const picture = await Jimp.fromBuffer(file, { "image/jpeg": { maxMemoryUsageInMB: 1024 } });
 	const onWhite = new Jimp({ width: picture.width, height: picture.height, color: WHITE })
 		.composite(picture)
-		.scaleToFit(PAGE_BOX);
+		.resize(sizeWithin(picture, PAGE_BOX));
 	const dataUrl = await onWhite.getBase64("image/jpeg", { quality: 92 });
-	return { dataUrl, raster: toRaster(onWhite.scaleToFit(ROLL_BOX).greyscale().bitmap) };
+	return { dataUrl, raster: toRaster(onWhite.resize(sizeWithin(onWhite, ROLL_BOX)).greyscale().bitmap) };
 }
+
+/** Redraws an uploaded picture for pages and rolls, so that neither meets the file itself. */
+export const prepareLogo = (file: Uint8Array): Promise<PrintLogo> =>
+	redraw(Buffer.from(file)).catch((error: unknown) => {
+		throw error instanceof Refusal ? error : new Refusal("unreadable_image", { field: "logo" });
+	});

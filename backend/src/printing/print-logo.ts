@@ -8,6 +8,10 @@ const logoWorker = new URL("./logo.worker.ts", import.meta.url);
 
 const lastPrepared = perServer((): { fileId?: string; logo?: Promise<PrintLogo | null> } => ({}));
 
+/** Refuses a picture that cannot be printed. */
+export const readPicture = (context: Context, bytes: Buffer): Promise<PrintLogo> =>
+	context.workers.run<typeof prepareLogo>(logoWorker, bytes);
+
 /** The logo ready for paper. One that cannot be read counts as none, so it never stops a PDF or a print. */
 export async function printLogo(context: Context): Promise<PrintLogo | null> {
 	const company = await currentCompany(context);
@@ -17,7 +21,7 @@ export async function printLogo(context: Context): Promise<PrintLogo | null> {
 		const file = await readLogo(context.database.read, company);
 		if (!file) return null;
 		last.fileId = company.logoFileId;
-		last.logo = context.workers.run<typeof prepareLogo>(logoWorker, file.bytes).catch((error: unknown) => {
+		last.logo = readPicture(context, file.bytes).catch((error: unknown) => {
 			context.log.warn({ err: error }, "the logo cannot be read, so papers go without it");
 			return null;
 		});

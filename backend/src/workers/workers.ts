@@ -1,14 +1,17 @@
-import { type TransferListItem, Worker } from "node:worker_threads";
+import { Worker } from "node:worker_threads";
 import { Refusal } from "@pos/core/refusal";
 import type { WorkerAnswer } from "./serve";
 
 const IDLE_MS = 15_000;
+/** A file that needs more ends its own thread, and the server goes on. */
+const resourceLimits = { maxOldGenerationSizeMb: 1024 };
 
 /** Starts a `*.worker.ts` file. The build puts each beside the program as JavaScript; source needs a loader. */
 function spawnWorker(file: URL): Worker {
-	if (!import.meta.url.endsWith(".ts")) return new Worker(new URL(file.href.replace(/\.ts$/, ".js")));
+	if (!import.meta.url.endsWith(".ts"))
+		return new Worker(new URL(file.href.replace(/\.ts$/, ".js")), { resourceLimits });
 	const boot = `import("tsx/esm/api").then((tsx) => { tsx.register(); return import(${JSON.stringify(file.href)}); })`;
-	return new Worker(boot, { eval: true, execArgv: [] });
+	return new Worker(boot, { eval: true, execArgv: [], resourceLimits });
 }
 
 interface Thread {
@@ -26,12 +29,11 @@ export class Workers {
 	run<Task extends (input: never) => unknown>(
 		file: URL,
 		input: Parameters<Task>[0],
-		transfer: TransferListItem[] = [],
 	): Promise<Awaited<ReturnType<Task>>> {
 		const thread = this.threads.get(file.href) ?? this.start(file);
 		clearTimeout(thread.idleTimer);
 		return new Promise((resolve, reject) => {
-			thread.worker.postMessage(input, transfer);
+			thread.worker.postMessage(input);
 			thread.waiting.push({ resolve, reject });
 		});
 	}
@@ -48,7 +50,10 @@ export class Workers {
 			for (const caller of thread.waiting.splice(0)) caller.reject(error);
 			void thread.worker.terminate();
 		};
-		thread.worker.on("error", retire).on("exit", () => retire(new Error("The worker thread ended")));
+		thread.worker.on("exit", () => retire(new Error("The worker thread ended")));
+		thread.worker.on("error", (error: NodeJS.ErrnoException) =>
+			retire(error.code === "ERR_WORKER_OUT_OF_MEMORY" ? new Refusal("too_much_memory") : error),
+		);
 		thread.worker.on("message", (answer: WorkerAnswer) => {
 			const caller = thread.waiting.shift();
 			if ("result" in answer) caller?.resolve(answer.result);

@@ -4,6 +4,7 @@ import type { RefusalTable } from "./table";
 export const importingRefusals = {
 	empty_spreadsheet: { status: 422, es: "El archivo está vacío. Guárdelo de nuevo desde la hoja de cálculo.", en: "The file is empty. Save it again from the spreadsheet." },
 	not_a_spreadsheet: { status: 422, es: "El archivo no es CSV ni XLSX, tiene contraseña o está dañado. Guárdelo como libro de Excel (.xlsx) o CSV.", en: "The file is not CSV or XLSX, has a password or is damaged. Save it as an Excel workbook (.xlsx) or CSV." },
+	too_many_columns: { status: 413, es: "Una fila tiene más de 16 384 columnas. Guarde la lista de nuevo como CSV o XLSX.", en: "A row has more than 16,384 columns. Save the list again as CSV or XLSX." },
 	too_many_rows: { status: 413, es: "El archivo tiene más de 200 000 filas. Divídalo en varios.", en: "The file has more than 200,000 rows. Split it into several." },
 	unpacked_too_large: { status: 413, es: "Descomprimido, el libro supera los 50 MB. Guárdelo como CSV o divídalo.", en: "Unpacked, the workbook is over 50 MB. Save it as CSV or split it." },
 	sheet_too_spread: { status: 413, es: "Una hoja tiene datos hasta la celda {{corner}}. Borre lo que quedó fuera de la lista o guárdela como CSV.", en: "A sheet has data as far as cell {{corner}}. Delete what is outside the list, or save it as CSV." },
