@@ -112,7 +112,7 @@ test("each answer is signed in its own series, delivered once, and retried throu
 	const [a, b, c, d, e] = await Promise.all([1, 2, 3, 4, 5].map((number) => upload(supplierXml({ number }))));
 	await Promise.all([1, 2, 3].map(() => respond(a, { answer: "accepted" })));
 	await refused(respond(a, { answer: "rejected", reason: "Me equivoqué" }), "supplier_invoice_answered");
-	await refused(respond(b, { answer: "partial" }), "invalid_input", {
+	await refused(respond(b, { answer: "partial", reason: " " }), "invalid_input", {
 		details: { issues: [{ code: "answer_needs_reason" }] },
 	});
 	await respond(b, { answer: "partial", reason: 'Faltó 1 broca 1/4" <Negro & Rojo>' });

@@ -20,12 +20,18 @@ const seriesOf: Record<SupplierAnswer, Series> = {
 	rejected: "rejection",
 };
 
+const plainReasons: Record<SupplierAnswer, string | null> = {
+	accepted: null,
+	partial: "Aceptado en parte por el receptor",
+	rejected: "Rechazado por el receptor",
+};
+
 /** Numbers and signs the receiver message, and writes the job that delivers it. */
 export async function answerInvoice(
 	context: Context,
 	tx: Tx,
 	invoice: SupplierInvoice,
-	{ answer, reason = null, addToStock }: SupplierResponse,
+	{ answer, reason = plainReasons[answer], addToStock }: SupplierResponse,
 	receiving: Receiving,
 ): Promise<void> {
 	if (invoice.status === answer) return;

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { decimal, MAX_AMOUNT, MAX_QUANTITY, r5 } from "../money";
 import type { RefusalCode, RefusalDetails } from "../refusal";
 import { cleanLine, cleanParagraphs } from "../text";
+import { shopDay } from "../time";
 
 /** The second argument of `.refine()`: which refusal words the failed rule, and for which field. */
 export const because = (
@@ -33,11 +34,18 @@ export const signedQuantity = withDecimals(z.number().min(-MAX_QUANTITY).max(MAX
 export const quantity = withDecimals(z.number().min(0).max(MAX_QUANTITY), 3);
 export const positiveQuantity = withDecimals(z.number().positive().max(MAX_QUANTITY), 3);
 export const percent = z.number().min(0).max(100);
-export const day = z.iso.date();
+export const instant = z.iso.datetime({ offset: true });
+
+/** A timestamp is taken as its day in Costa Rica. */
+export const day = z
+	.string()
+	.overwrite((value) =>
+		instant.safeParse(value).success ? shopDay(value) : value.replace(/T\d\d:[\d:.]+$/, ""),
+	)
+	.check(z.iso.date());
 export const month = z
 	.string()
 	.refine((value) => /^2\d{3}-(0[1-9]|1[0-2])$/.test(value), because("invalid_date"));
-export const instant = z.iso.datetime({ offset: true });
 
 export const email = z
 	.string()

@@ -94,12 +94,13 @@ export type SupplierInvoice = z.output<typeof invoiceSchema>;
 export const responseSchema = z
 	.object({
 		answer: z.enum(supplierAnswers),
+		/** Hacienda requires one unless all is accepted. Left out, a plain one is sent; a form's blank is refused. */
 		reason: blankable(text(160, 5)).optional(),
 		/** Takes the matched lines into stock. Ignored for a rejection and for a note. */
 		addToStock: z.boolean().optional(),
 	})
 	.refine(
-		({ answer, reason }) => answer === "accepted" || !!reason,
+		({ answer, reason }) => answer === "accepted" || reason !== null,
 		because("answer_needs_reason", { field: "reason" }),
 	);
 export type SupplierResponse = z.output<typeof responseSchema>;
