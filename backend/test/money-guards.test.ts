@@ -1,7 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { rmSync } from "node:fs";
+import { join } from "node:path";
 import { DAY_MS, HOUR_MS, MINUTE_MS, shopDay, toIso } from "@pos/core/time";
 import { strFromU8, unzipSync } from "fflate";
 import { expect, test } from "vitest";
+import { readCompany, saveCompany } from "../src/company/company";
+import { addBackup } from "../src/operations/backup-folder";
+import { restoreBackup } from "../src/operations/restore";
 import { faultsFound } from "./support/faults-found";
 import { testShop } from "./support/test-shop";
 
@@ -209,4 +214,36 @@ test("the month's sheet is in colones, beside the original currency", async () =
 		(heading) => row[headings.indexOf(heading)].replace(",", "."),
 	);
 	expect(cells).toEqual(["1000", "130", "1130", "USD", "500", "2.26"]);
+});
+
+test("live, a restore onto an empty disk issues nothing official until the owner confirms the numbering", async () => {
+	const shop = await testShop({ postgresUrl: undefined });
+	const lines = one(await shop.addProduct());
+	await shop.context.database.write(async (tx) =>
+		saveCompany(tx, { ...(await readCompany(tx.db)), env: "production" }),
+	);
+	await shop.owner.put("/company/tax-credentials", {
+		...(await shop.sandbox.get("/credentials?idNumber=3101999999")),
+		env: "production",
+	});
+	const file = await addBackup(shop.settings, "manual");
+	async function restore(lost) {
+		await shop.stop();
+		if (lost) rmSync(join(shop.settings.dataDir, "shop.sqlite"));
+		await restoreBackup(shop.settings, file);
+		await shop.restart();
+	}
+	await restore(false);
+	await shop.sell(lines);
+	for (const lost of [true, false]) {
+		await restore(lost);
+		await refused(shop.sell(lines), "numbering_unconfirmed");
+	}
+	await refused(shop.sell(lines, { offline: true }), "sale_kept_for_owner", {
+		cause: "numbering_unconfirmed",
+	});
+	await shop.sell(lines, { type: "quote" });
+	const { lastNumbers } = await shop.owner.get("/company/numbering");
+	await shop.owner.put("/company/numbering", { lastNumbers: { ...lastNumbers, ticket: 1 } });
+	expect((await shop.sell(lines)).consecutive).toMatch(/0{9}2$/);
 });

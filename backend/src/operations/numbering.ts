@@ -4,7 +4,7 @@ import { Refusal } from "@pos/core/refusal";
 import { readCompany } from "../company/company";
 import { readCounter, setCounter } from "../db/counters";
 import type { Db, Tx } from "../db/database";
-import { seriesCounter } from "../db/series";
+import { numbersUnknownSetting, seriesCounter } from "../db/series";
 import { setting } from "../db/settings";
 
 /** Numbers of one series that were passed over on purpose, both ends included. */
@@ -41,6 +41,7 @@ export async function confirmNumbering(tx: Tx, { lastNumbers }: Numbering): Prom
 	if (!(await restoredAtSetting.read(tx.db))) throw new Refusal("not_restored");
 	for (const series of officialSeries) await movePast(tx, seriesCounter(env, series), lastNumbers[series]);
 	await restoredAtSetting.write(tx, null);
+	await numbersUnknownSetting.write(tx, false);
 	tx.announce("backups");
 	return readNumbering(tx.db);
 }

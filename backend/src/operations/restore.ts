@@ -7,6 +7,7 @@ import { epochSetting } from "../catalog/changes";
 import { findCompany } from "../company/company";
 import { openDatabase, type Tx } from "../db/database";
 import { migrate, schemaState } from "../db/migrate";
+import { numbersUnknownSetting } from "../db/series";
 import { SQLITE_FILE } from "../db/sqlite";
 import { fileStamp } from "./backup-folder";
 import { copyDatabase } from "./copy-database";
@@ -24,6 +25,8 @@ export interface Restored {
 
 interface UsedNumbers {
 	companyId: string | undefined;
+	/** That data was itself a restore whose numbers nobody had confirmed. */
+	unknown: boolean | null;
 	counters: { name: string; value: number }[];
 }
 
@@ -34,6 +37,7 @@ async function readUsedNumbers(settings: DataSettings): Promise<UsedNumbers | nu
 	try {
 		return {
 			companyId: (await findCompany(read))?.id,
+			unknown: await numbersUnknownSetting.read(read),
 			counters: await read.selectFrom("counters").selectAll().where("name", "like", "series:%").execute(),
 		};
 	} finally {
@@ -45,6 +49,7 @@ async function readUsedNumbers(settings: DataSettings): Promise<UsedNumbers | nu
 export async function markRestored(tx: Tx): Promise<void> {
 	await epochSetting.write(tx, randomUUID());
 	await restoredAtSetting.write(tx, toIso(tx.now));
+	await numbersUnknownSetting.write(tx, true);
 	// Any job may have run after the backup. As a second attempt, a delivery asks Hacienda before it sends.
 	await tx.db.updateTable("jobs").set({ attempts: 1 }).where("attempts", "=", 0).execute();
 }
@@ -52,6 +57,7 @@ export async function markRestored(tx: Tx): Promise<void> {
 async function skipUsedNumbers(tx: Tx, used: UsedNumbers | null): Promise<SkippedNumbers[]> {
 	const skipped: SkippedNumbers[] = [];
 	if (!used || used.companyId !== (await findCompany(tx.db))?.id) return skipped;
+	await numbersUnknownSetting.write(tx, used.unknown);
 	for (const { name, value } of used.counters) {
 		const range = await movePast(tx, name, value);
 		if (range) skipped.push(range);
