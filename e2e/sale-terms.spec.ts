@@ -29,6 +29,7 @@ test("check 3: a discount past the limit needs the right PIN, and a connection",
 	await field(page, "Porcentaje").fill("15");
 	await page.keyboard.press("Enter");
 	await expect(shown(page, "Un descuento de 15 % supera su límite de 10 %.")).toBeVisible();
+	await expect(shown(page, "una rebaja de ₡1 500,00")).toBeVisible();
 	await expect(pin).toBeFocused();
 	await pin.fill("1111");
 	await page.keyboard.press("Enter");
@@ -44,6 +45,9 @@ test("check 3: a discount past the limit needs the right PIN, and a connection",
 
 	// A lowered price adds to the discount, so it goes past what was approved.
 	await button(page, "Precio y descripción").click();
+	await field(page, "Precio con IVA").fill("10.170");
+	await button(page, "Aplicar").click();
+	await expect(shown(page, "Escriba 10170 o 10,17.")).toBeVisible();
 	await field(page, "Precio con IVA").fill("10170");
 	await button(page, "Aplicar").click();
 	await expect(shown(page, "Un descuento de 23,5 %")).toBeVisible();

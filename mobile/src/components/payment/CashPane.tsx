@@ -2,7 +2,7 @@ import {
 	currencySymbol,
 	formatMoney,
 	formatQuantity,
-	parseTypedNumber,
+	parseTypedAmount,
 	toTypedNumber,
 } from "@pos/core/format";
 import { receiptWording } from "@pos/core/locales/receipt";
@@ -12,13 +12,13 @@ import { likelyTenders } from "@pos/core/selling/tender";
 import type { Dispatch, ReactNode, SetStateAction } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
-import { Button, Row, Stack, Text, TextField } from "@/components/ui";
+import { Button, Row, Stack, Text, TextField, useAmountDoubt } from "@/components/ui";
 import { currentLanguage } from "@/lib/i18n";
 import { Keypad } from "./Keypad";
 
 /** What was handed over: the amount due when nothing is typed, and null when the text is no amount. */
 export function readTendered(text: string, due: number): number | null {
-	const typed = text.trim() === "" ? due : parseTypedNumber(text);
+	const typed = text.trim() === "" ? due : parseTypedAmount(text);
 	return typed !== null && typed >= 0 && typed <= MAX_AMOUNT ? typed : null;
 }
 
@@ -36,6 +36,7 @@ interface CashPaneProps {
 
 export function CashPane({ amount, terms, text, onEdit, onSubmit, error, alone }: CashPaneProps): ReactNode {
 	const { t } = useTranslation("sale");
+	const doubt = useAmountDoubt(text);
 	const { currency } = terms;
 	const due = cashDue(amount, terms);
 	const tendered = readTendered(text, due) ?? 0;
@@ -48,7 +49,7 @@ export function CashPane({ amount, terms, text, onEdit, onSubmit, error, alone }
 						autoComplete="off"
 						autoFocus={alone}
 						blurOnSubmit={false}
-						error={error}
+						error={doubt ?? error}
 						inputMode={alone ? "none" : "decimal"}
 						label={t("payment.tendered")}
 						onChange={onEdit}

@@ -1,4 +1,10 @@
-import { parseTypedNumber, toTypedNumber } from "@pos/core/format";
+import {
+	ambiguousAmount,
+	parseTypedAmount,
+	parseTypedNumber,
+	toTypedAmount,
+	toTypedNumber,
+} from "@pos/core/format";
 import { MAX_QUANTITY, r3, sum } from "@pos/core/money";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
@@ -18,33 +24,39 @@ export interface NumberFieldProps extends Omit<TextFieldProps, "value" | "onChan
 	signed?: boolean;
 }
 
-const readNumber = (text: string): number | null =>
-	text.trim() === "" ? null : (parseTypedNumber(text) ?? Number.NaN);
+/** The error for a money field whose text could mean two amounts. */
+export function useAmountDoubt(text: string): string | undefined {
+	const { t } = useTranslation();
+	const readings = ambiguousAmount(text);
+	return readings ? t("errors.ambiguousAmount", readings) : undefined;
+}
 
-const writeNumber = (value: number | null): string =>
-	value === null || Number.isNaN(value) ? "" : toTypedNumber(value);
-
-/** Takes a comma or a point. */
+/** Takes a comma or a point. With a `prefix`, the currency's symbol, it is a money field. */
 export function NumberField({ value = null, onChange, signed, ...field }: NumberFieldProps): ReactNode {
 	// While the user types, their text stands even if the parent rounds or refuses what it means.
 	const [draft, setDraft] = useState<{ text: string; shownFor?: number | null } | null>(null);
 	if (draft && draft.shownFor === undefined) setDraft({ text: draft.text, shownFor: value });
 	const drafting = draft !== null && (draft.shownFor === undefined || Object.is(draft.shownFor, value));
 	if (draft && !drafting) setDraft(null);
+	const [parse, write] = field.prefix ? [parseTypedAmount, toTypedAmount] : [parseTypedNumber, toTypedNumber];
+	const stored = value === null || Number.isNaN(value) ? "" : write(value);
+	const shown = drafting ? draft.text : stored;
+	const doubt = useAmountDoubt(field.prefix ? shown : "");
 	return (
 		<TextField
 			keyboardType={signed ? "numbers-and-punctuation" : "decimal-pad"}
 			selectTextOnFocus
 			{...field}
+			error={doubt ?? field.error}
 			onBlur={(event) => {
-				if (!Number.isNaN(value)) setDraft(null);
+				if (!Number.isNaN(value) && !doubt) setDraft(null);
 				field.onBlur?.(event);
 			}}
 			onChange={(text) => {
 				setDraft({ text });
-				onChange(readNumber(text));
+				onChange(text.trim() === "" ? null : (parse(text) ?? Number.NaN));
 			}}
-			value={drafting ? draft.text : writeNumber(value)}
+			value={shown}
 		/>
 	);
 }

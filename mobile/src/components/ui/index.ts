@@ -23,7 +23,7 @@ export { Columns, Divider, Row, Stack, useWide } from "./Layout";
 export { List, QueryList } from "./List";
 export { ListRow } from "./ListRow";
 export { applyMask, MaskedField } from "./MaskedField";
-export { NumberField, QuantityStepper } from "./NumberField";
+export { NumberField, QuantityStepper, useAmountDoubt } from "./NumberField";
 export { PromptHost } from "./PromptHost";
 export { confirm, toast, toastError } from "./prompts";
 export { QrCode } from "./QrCode";

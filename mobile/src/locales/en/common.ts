@@ -77,6 +77,7 @@ export const common: typeof spanish = {
 		stale: "No connection. This may be out of date.",
 		crashed: "This screen failed",
 		checkForm: "Check the input.",
+		ambiguousAmount: "Thousands or decimals? Type {{thousands}} or {{decimals}}.",
 		quantity: "From {{min}} to {{max}}",
 	},
 };

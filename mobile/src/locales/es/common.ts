@@ -75,6 +75,7 @@ export const common = {
 		stale: "Sin conexión. Estos datos pueden estar desactualizados.",
 		crashed: "Esta pantalla falló",
 		checkForm: "Revise los datos.",
+		ambiguousAmount: "¿Miles o decimales? Escriba {{thousands}} o {{decimals}}.",
 		quantity: "De {{min}} a {{max}}",
 	},
 };
