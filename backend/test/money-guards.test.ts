@@ -230,6 +230,8 @@ test("live, a restore onto an empty disk issues nothing official until the owner
 	async function restore(lost) {
 		await shop.stop();
 		if (lost) rmSync(join(shop.settings.dataDir, "shop.sqlite"));
+		// The replaced data is filed under the second.
+		shop.clock.advance(MINUTE_MS);
 		await restoreBackup(shop.settings, file);
 		await shop.restart();
 	}

@@ -31,7 +31,7 @@ const table = {
 	],
 	// Company-wide money figures, marketing, staff, company and tax settings.
 	owner: [
-		"GET /documents/export", "/kept-sales/*", "/campaigns/*", "/staff/*", "/company/*", "/lookups/cabys/catalogue",
+		"GET /documents/export", "POST /documents/:id/give-up", "/kept-sales/*", "/campaigns/*", "/staff/*", "/company/*", "/lookups/cabys/catalogue",
 		"PUT /catalog/synonyms", "/print-templates/*", "PUT /storefront/settings", "/backups/*", "/server/*",
 	],
 };

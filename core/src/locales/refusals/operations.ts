@@ -9,5 +9,5 @@ export const operationsRefusals = {
 	backups_need_sqlite: { status: 409, es: "Los datos están en PostgreSQL, que se respalda con pg_dump.", en: "The data is in PostgreSQL. Back it up with pg_dump and restore it with pg_restore." },
 	backup_link_expired: { status: 403, es: "El enlace venció. Pida la descarga de nuevo en Ajustes, Respaldos.", en: "The link has expired. Ask for the download again in Settings, Backups." },
 	not_restored: { status: 409, es: "La numeración solo se adelanta después de restaurar un respaldo.", en: "The numbering is moved only after a restore." },
-	numbering_unconfirmed: { status: 409, es: "Se restauró un respaldo y no se sabe qué números ya se usaron. No se puede emitir hasta que la persona dueña confirme la numeración en Inicio.", en: "A backup was restored, and the numbers already used are not known. Nothing can be issued until the owner confirms the numbering on Welcome." },
+	numbering_unconfirmed: { status: 409, es: "Se restauró un respaldo y no se sabe qué números ya se usaron. No se puede emitir hasta que la persona dueña confirme la numeración en Ajustes, Respaldos.", en: "A backup was restored, and the numbers already used are not known. Nothing can be issued until the owner confirms the numbering in Settings, Backups." },
 } satisfies RefusalTable;
