@@ -64,12 +64,11 @@ export const documents: Feature = ({ context, handle }) => {
 		database.write((tx) => cancelDocument(tx, params.id, user)),
 	);
 
-	handle(keptSaleRoutes.handOver, async ({ body, user }) => {
-		await database.write((tx) =>
+	handle(keptSaleRoutes.handOver, async ({ body, user }) => ({
+		kept: await database.write((tx) =>
 			keepSale(tx, { request: body, sender: user }, new Refusal("sender_may_not_sell")),
-		);
-		return { ok: true };
-	});
+		),
+	}));
 	handle(keptSaleRoutes.list, ({ query }) => listKeptSales(database.read, query));
 	handle(keptSaleRoutes.issue, ({ params, body, user }) => issueKeptSale(context, user, params.id, body));
 	handle(keptSaleRoutes.discard, async ({ params }) => {

@@ -19,12 +19,13 @@ import { findDocument, findRecord, resolveDocument } from "./store";
 const isPaidOffline = ({ offline, type }: DocumentRequest): boolean =>
 	Boolean(offline) && (type === "ticket" || type === "invoice");
 
-export async function keepSale(tx: Tx, submission: Submission, cause: Refusal): Promise<void> {
+/** False when the sale turns out to have been issued. */
+export async function keepSale(tx: Tx, submission: Submission, cause: Refusal): Promise<boolean> {
 	const { request } = submission;
 	if (!isPaidOffline(request)) throw cause;
 	const { env } = await readCompany(tx.db);
 	if (request.env && request.env !== env) throw new Refusal("other_environment");
-	if (await findRecord(tx.db, request.id)) return;
+	if (await findRecord(tx.db, request.id)) return false;
 	const seller = await sellerOf(tx.db, submission);
 	await tx.db
 		.insertInto("keptSales")
@@ -41,6 +42,7 @@ export async function keepSale(tx: Tx, submission: Submission, cause: Refusal): 
 		.onConflict((conflict) => conflict.column("id").doNothing())
 		.execute();
 	tx.announce("documents");
+	return true;
 }
 
 type KeptRow = Selectable<Tables["keptSales"]>;

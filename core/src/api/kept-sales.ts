@@ -27,7 +27,8 @@ export const keptSaleRoutes = {
 		summary: "Hand the owner a queued sale that you may not issue yourself",
 		access: "attend",
 		body: documentRequestSchema,
-		reply: done,
+		/** False when it had already been issued. */
+		reply: z.object({ kept: z.boolean() }),
 	}),
 	list: route({
 		method: "GET",

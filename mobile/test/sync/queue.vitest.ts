@@ -219,3 +219,24 @@ test("a device that cannot store refuses the sale, and still sends what it holds
 	await until(async () => (await serverStock(product)) === 9);
 	expect(device.stockOf(product)).toBe(9);
 });
+
+test("a stock clerk who signs in next hands the queued sales to the owner", async () => {
+	const product = await shop.addProduct();
+	const cashier = await shop.hire("cashier");
+	const device = await newDevice({ as: cashier });
+	device.tamper = (route, deliver) => (isSale(route) ? loseReply(deliver) : deliver());
+	await device.sell([[product, 1]]);
+	await device.disconnect();
+	const { document } = await device.sell([[product, 2]]);
+
+	device.user = await shop.hire("clerk");
+	device.connected = true;
+	await device.restart();
+	await device.settled();
+	expect(device.queued()).toMatchObject([{ id: document.id, refusal: { code: "sale_kept_for_owner" } }]);
+	expect(await shop.owner.post(`/kept-sales/${document.id}/issue`, {})).toMatchObject({
+		userId: cashier.user.id,
+		sentBy: device.user.user.name,
+	});
+	expect(await serverStock(product)).toBe(7);
+});

@@ -93,10 +93,11 @@ export class Outbox {
 		let sent = 0;
 		for (const entry of [...this.entries]) {
 			if (!this.till) break;
+			const { role } = this.till;
 			if (entry.sent || entry.refusal || !this.entries.includes(entry)) continue;
-			if (!maySend(this.till.role, entry.job) && !entry.waiter) continue;
+			if (!maySend(role, entry.job) && !entry.waiter) continue;
 			if (!entry.tried) await this.markAllTried();
-			if (!(await this.send(entry))) {
+			if (!(await this.send(entry, role))) {
 				for (const each of this.entries) each.waiter?.resolve(undefined);
 				break;
 			}
@@ -158,11 +159,11 @@ export class Outbox {
 	}
 
 	/** False when the items after this one should wait. */
-	private async send(entry: Entry): Promise<boolean> {
+	private async send(entry: Entry, role: Till["role"]): Promise<boolean> {
 		const { db, link } = this.parts;
 		const tillWasWaiting = entry.waiter !== undefined;
 		try {
-			const reply = await sendJob(link.call, entry.job, tillWasWaiting);
+			const reply = await sendJob(link.call, role, entry.job, tillWasWaiting);
 			entry.sent = true;
 			entry.waiter?.resolve(reply);
 			return true;
@@ -178,7 +179,7 @@ export class Outbox {
 			}
 			if (entry.waiter) entry.waiter.reject(error);
 			// The till gave up and the customer has left, so it is now judged as an offline sale.
-			else if (tillWasWaiting) return this.send(entry);
+			else if (tillWasWaiting) return this.send(entry, role);
 			// The sender's role changed, which is not the item's fault.
 			else if (error.code !== "not_allowed") {
 				entry.refusal = error.toBody();

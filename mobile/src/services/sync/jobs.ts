@@ -1,6 +1,9 @@
 import { type Contact, contactRoutes, type NewContact } from "@pos/core/api/contacts";
 import { type Document, type DocumentRequest, documentRoutes } from "@pos/core/api/documents";
+import { keptSaleRoutes } from "@pos/core/api/kept-sales";
 import { may, type Role } from "@pos/core/permissions";
+import { Refusal } from "@pos/core/refusal";
+import { keptForOwner } from "@pos/core/selling/kept-sale";
 import type { Call } from "./ports";
 
 /** Stored in the queue as JSON. Every later release must still read and send these shapes. */
@@ -18,12 +21,20 @@ export type Job =
 
 const routes = { document: documentRoutes.issue, contact: contactRoutes.create, email: documentRoutes.email };
 
-export const maySend = (role: Role, job: Job): boolean => may(role, routes[job.kind].access);
+export const maySend = (role: Role, job: Job): boolean => isSale(job) || may(role, routes[job.kind].access);
+
+/** A paid sale must not wait on the device for someone who may sell. */
+async function handOver(call: Call, body: DocumentRequest): Promise<void> {
+	const { kept } = await call(keptSaleRoutes.handOver, { body });
+	if (kept) throw keptForOwner(new Refusal("sender_may_not_sell"));
+}
 
 /** Every job carries its own id, so the server takes it once however often it is sent. */
-export function sendJob(call: Call, job: Job, tillIsWaiting: boolean): Promise<unknown> {
+export function sendJob(call: Call, role: Role, job: Job, tillIsWaiting: boolean): Promise<unknown> {
 	switch (job.kind) {
 		case "document":
+			if (isSale(job) && !tillIsWaiting && !may(role, routes.document.access))
+				return handOver(call, { ...job.request, ...job.whenOffline });
 			return call(routes.document, { body: { ...job.request, ...(!tillIsWaiting && job.whenOffline) } });
 		case "contact":
 			return call(routes.contact, { body: job.contact });
