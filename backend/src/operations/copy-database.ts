@@ -7,7 +7,7 @@ import Sqlite from "better-sqlite3";
 export const PARTIAL = ".partial";
 /** A backup must never take the last of the disk that sales need. */
 const SPARE_BYTES = 200 * 1024 * 1024;
-const PAGES_PER_STEP = 500;
+const PAGES_PER_STEP = 250;
 
 export interface CopyOrder {
 	from: string;
@@ -28,9 +28,12 @@ async function copyPages({ from, to, stop }: CopyOrder, descriptor: number): Pro
 		source.exec("begin; select count(*) from sqlite_schema");
 		await source.backup(to, {
 			progress() {
-				if (stop && Atomics.load(stop, 0)) throw new Error("The backup was stopped");
+				const syncedFrom = performance.now();
 				// Gigabytes left for one sync at the end would hold up the syncs of sales on the same disk.
 				fdatasyncSync(descriptor);
+				// Resting as long as the sync took leaves sales half of a slow disk's time.
+				const stopped = stop && Atomics.wait(stop, 0, 0, performance.now() - syncedFrom) === "not-equal";
+				if (stopped) throw new Error("The backup was stopped");
 				return PAGES_PER_STEP;
 			},
 		});
