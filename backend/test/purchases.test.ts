@@ -84,3 +84,18 @@ test("reversing a purchase leaves stock and cost as if it had never been recorde
 	await reverse(beforeTyping);
 	expect(await read(product)).toMatchObject({ stock: 5, cost: 123 });
 });
+
+test("a reversal can leave the stock of a product that was counted since", async () => {
+	const { shop, order, read } = await buyingShop();
+	const products = await Promise.all([1, 2].map(() => shop.addProduct({ stock: 10 })));
+	const lines = products.map(({ id }) => ({ productId: id, qty: 100, unitCost: 5 }));
+	const { id } = await shop.owner.post("/purchases", order(lines));
+	shop.clock.advance(1000);
+	await shop.owner.post(`/stock/${products[0].id}/counts`, { id: randomUUID(), counted: 20 });
+	expect((await shop.owner.get(`/purchases/${id}`)).lines.map((line) => line.countedSince)).toEqual([
+		true,
+		false,
+	]);
+	await shop.owner.post(`/purchases/${id}/reverse`, { reason: "Mal digitada", keepCounted: true });
+	expect((await Promise.all(products.map(read))).map(({ stock }) => stock)).toEqual([20, 10]);
+});

@@ -101,6 +101,29 @@ test("a count keeps the sales made after it, and does not take an earlier offlin
 	expect(await remaining(shop, unreviewed)).toBe(10);
 });
 
+test("an offline sale that arrives after the count was applied is not taken twice", async () => {
+	const shop = await testShop();
+	const [nails, glue] = await Promise.all([1, 2].map(() => shop.addProduct()));
+	const moment = () => {
+		shop.clock.advance(MINUTE_MS);
+		const instant = toIso(shop.clock.now());
+		shop.clock.advance(MINUTE_MS);
+		return instant;
+	};
+	const beforeCount = moment();
+	await count(shop.owner, nails, 7);
+	const afterCount = moment();
+	await apply(shop.owner, await shop.owner.get("/count/review"));
+	await count(shop.owner, nails, 5);
+
+	await shop.sell([...some(nails, 3), ...some(glue, 3)], { offline: true, soldAt: beforeCount });
+	expect(await shop.owner.get(`/stock/${nails.id}`)).toMatchObject({ quantityRemaining: 7, quantitySold: 3 });
+	expect(await remaining(shop, glue)).toBe(7);
+	await shop.sell(some(nails, 2), { offline: true, soldAt: afterCount });
+	expect(await remaining(shop, nails)).toBe(5);
+	expect(await shop.owner.get("/count/review")).toMatchObject({ lineCount: 1, differenceCount: 0 });
+});
+
 test("what to order follows the minimum, recent sales and waiting customers", async () => {
 	const shop = await testShop({ now: "2027-01-05T15:00:00Z" });
 	const { id: supplierId } = await shop.addContact({ kind: "supplier", name: "=Del Valle" });

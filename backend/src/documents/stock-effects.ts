@@ -2,6 +2,7 @@ import type { Document, DocumentWarning, Line } from "@pos/core/api/documents";
 import { warningWords } from "@pos/core/locales/documents";
 import { fillIn } from "@pos/core/locales/language";
 import type { Tx } from "../db/database";
+import { keepingCounts } from "../stock/already-counted";
 import { type Movement, moveStock } from "../stock/ledger";
 
 type Goods = Pick<Document, "id" | "type" | "lines" | "userId" | "createdAt">;
@@ -17,11 +18,12 @@ export async function moveGoods(
 	tx: Tx,
 	{ id, type, lines, userId, createdAt }: Goods,
 ): Promise<DocumentWarning[]> {
-	const cause = { userId, causeId: id, occurredAt: Date.parse(createdAt) };
+	const occurredAt = Date.parse(createdAt);
+	const movements = lines.flatMap((line) => movementsOf(type, line));
 	const after = await moveStock(
 		tx,
-		cause,
-		lines.flatMap((line) => movementsOf(type, line)),
+		{ userId, causeId: id, occurredAt },
+		occurredAt < tx.now ? await keepingCounts(tx.db, movements, occurredAt) : movements,
 	);
 	if (type === "creditNote") return [];
 	const names = new Map(lines.map((line) => [line.productId, line.description]));

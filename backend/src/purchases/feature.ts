@@ -15,6 +15,6 @@ export const purchases: Feature = ({ context: { database }, handle }) => {
 		database.write((tx) => recordPurchase(tx, body, user.id)),
 	);
 	handle(purchaseRoutes.reverse, ({ params, body, user }) =>
-		database.write((tx) => reversePurchase(tx, params.id, body.reason, user.id)),
+		database.write((tx) => reversePurchase(tx, params.id, body, user.id)),
 	);
 };

@@ -10,6 +10,7 @@ import type { Db } from "../db/database";
 import { numberKey, readCursor, textKey, toPage } from "../db/paging";
 import { readAmount, readQuantity } from "../db/stored";
 import { userNameOf } from "../staff/user-name";
+import { countedSince } from "../stock/already-counted";
 
 const selectPurchases = (db: Db) =>
 	db
@@ -48,11 +49,16 @@ export async function findPurchase(db: Db, id: string): Promise<Purchase | undef
 		.where("purchaseId", "=", id)
 		.orderBy("purchaseLines.id")
 		.execute();
+	const counted = await countedSince(
+		db,
+		lines.map((line) => line.productId),
+		row.createdAt,
+	);
 	return {
 		...toSummary(row),
 		lines: lines.map((line) => {
 			const goods = { qty: readQuantity(line.qty), unitCost: readAmount(line.unitCost) };
-			return { ...line, ...goods, lineTotal: valueAtCost(goods) };
+			return { ...line, ...goods, lineTotal: valueAtCost(goods), countedSince: counted.has(line.productId) };
 		}),
 	};
 }

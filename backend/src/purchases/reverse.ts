@@ -1,4 +1,4 @@
-import type { Purchase } from "@pos/core/api/purchases";
+import type { Purchase, Reversal } from "@pos/core/api/purchases";
 import { averageCost } from "@pos/core/stock/cost";
 import { type Selectable, sql } from "kysely";
 import { loadProducts } from "../catalog/product-rows";
@@ -6,7 +6,8 @@ import type { Tx } from "../db/database";
 import { inChunks, readAmount, readQuantity, storeAmount } from "../db/stored";
 import type { Tables } from "../db/tables/all";
 import { found } from "../http/errors";
-import { moveStock } from "../stock/ledger";
+import { keepingCounts } from "../stock/already-counted";
+import { type Movement, moveStock } from "../stock/ledger";
 import { findPurchase } from "./read";
 import { setCosts } from "./set-costs";
 
@@ -75,14 +76,22 @@ async function restoreCosts(tx: Tx, purchaseId: string): Promise<void> {
 	await setCosts(tx, costs);
 }
 
-export async function reversePurchase(tx: Tx, id: string, reason: string, userId: string): Promise<Purchase> {
+export async function reversePurchase(
+	tx: Tx,
+	id: string,
+	{ reason, keepCounted }: Reversal,
+	userId: string,
+): Promise<Purchase> {
 	const purchase = found(await findPurchase(tx.db, id));
 	if (purchase.reversal) return purchase;
 	await restoreCosts(tx, id);
+	const movements = purchase.lines.map(
+		({ productId, qty }): Movement => ({ productId, kind: "purchaseReversal", qty: -qty }),
+	);
 	await moveStock(
 		tx,
 		{ userId, causeId: id, reason },
-		purchase.lines.map(({ productId, qty }) => ({ productId, kind: "purchaseReversal", qty: -qty })),
+		keepCounted ? await keepingCounts(tx.db, movements, Date.parse(purchase.createdAt)) : movements,
 	);
 	await tx.db
 		.updateTable("purchases")

@@ -13,7 +13,8 @@ async function movedByDocuments(tx: Tx): Promise<Map<string, number>> {
 		where (kind in (${sql.join(sellingKinds)})
 				or "causeId" in (select "causeId" from movements where kind = 'refund'))
 			and not exists (select 1 from movements as later
-				where later."productId" = moved."productId" and later.id > moved.id and later.kind = 'count')
+				where later."productId" = moved."productId" and later.id > moved.id and later.kind = 'count'
+					and later."occurredAt" >= moved."occurredAt")
 		group by "productId"`.execute(tx.db);
 	return new Map(rows.map((row) => [row.productId, row.qty]));
 }

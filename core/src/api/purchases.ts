@@ -47,12 +47,19 @@ const purchaseSchema = purchaseSummarySchema.extend({
 			qty: z.number(),
 			unitCost: z.number(),
 			lineTotal: z.number(),
+			/** The product was counted after this purchase was recorded. */
+			countedSince: z.boolean(),
 		}),
 	),
 });
 export type Purchase = z.output<typeof purchaseSchema>;
 
-export const reversalSchema = z.object({ reason });
+export const reversalSchema = z.object({
+	reason,
+	/** Leaves alone the stock of the products that were counted since the purchase. */
+	keepCounted: z.boolean().optional(),
+});
+export type Reversal = z.output<typeof reversalSchema>;
 
 export const purchaseRoutes = {
 	list: route({

@@ -20,6 +20,10 @@ export const purchases: typeof spanish = {
 	reverse: "Reverse purchase",
 	reverseHint:
 		"Its goods leave the stock, and their cost goes back to what it would be without it. If only one figure was wrong, reverse it and record it again.",
+	keepCounted: "Leave the stock as it was counted",
+	keepCountedHint_one: "“{{name}}” was counted after this purchase. Untick this if you will record it again.",
+	keepCountedHint_other:
+		"{{count}} products were counted after this purchase. Untick this if you will record it again.",
 	reason: "Reason",
 	reversedToast: "Purchase reversed",
 	again: "Record it again",

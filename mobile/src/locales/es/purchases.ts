@@ -18,6 +18,11 @@ export const purchases = {
 	reverse: "Anular compra",
 	reverseHint:
 		"Sus productos salen de las existencias y el costo vuelve a ser el que tendrían sin ella. Si solo se equivocó en un dato, anúlela y regístrela de nuevo.",
+	keepCounted: "Dejar las existencias como se contaron",
+	keepCountedHint_one:
+		"«{{name}}» se contó después de esta compra. Quite la marca si va a registrarla de nuevo.",
+	keepCountedHint_other:
+		"{{count}} productos se contaron después de esta compra. Quite la marca si va a registrarla de nuevo.",
 	reason: "Motivo",
 	reversedToast: "Compra anulada",
 	again: "Registrar de nuevo",

@@ -58,6 +58,11 @@ export function PurchaseScreen({ route, navigation }: ScreenProps<"Purchase">): 
 	const id = route.params.purchaseId;
 	const query = useRouteQuery("purchases", purchaseRoutes.get, { params: { id } });
 	const [reversing, setReversing] = useState(false);
+	function startReversing(): void {
+		// A count since the screen opened changes what the dialog must ask.
+		void query.refetch();
+		setReversing(true);
+	}
 	const action = query.data?.reversal ? (
 		<Button
 			label={t("again")}
@@ -65,7 +70,7 @@ export function PurchaseScreen({ route, navigation }: ScreenProps<"Purchase">): 
 			variant="secondary"
 		/>
 	) : (
-		<Button label={t("reverse")} onPress={() => setReversing(true)} variant="danger" />
+		<Button label={t("reverse")} onPress={startReversing} variant="danger" />
 	);
 	return (
 		<Screen footer={query.data && action} scroll={false} title={t("detailTitle")} width="form">
@@ -90,7 +95,7 @@ export function PurchaseScreen({ route, navigation }: ScreenProps<"Purchase">): 
 					/>
 				)}
 			</QueryView>
-			{reversing && <ReverseDialog id={id} onClose={() => setReversing(false)} />}
+			{reversing && query.data && <ReverseDialog onClose={() => setReversing(false)} purchase={query.data} />}
 		</Screen>
 	);
 }
