@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { Document } from "../api/documents";
 import type { Inquiry } from "../api/inquiries";
+import { linesToServe } from "../inquiries/lines-to-serve";
 import { currencies, MAX_QUANTITY, sum } from "../money";
 import type { Day } from "../time";
 import { sequenceOf } from "./numbering";
@@ -150,7 +151,7 @@ export function cartFromInquiry(id: string, inquiry: Inquiry): Cart {
 			reference: inquiry.reference,
 			held: Object.fromEntries(heldLines.map((line) => [line.productId, line.qty])),
 		},
-		lines: inquiry.lines.map(({ productId, name, qty }, key) => ({
+		lines: linesToServe(inquiry).map(({ productId, name, qty }, key) => ({
 			key,
 			productId,
 			name,

@@ -1,5 +1,6 @@
 import { type Inquiry, inquiryRoutes } from "@pos/core/api/inquiries";
 import { storefrontRoutes } from "@pos/core/api/storefront";
+import { linesToServe } from "@pos/core/inquiries/lines-to-serve";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Dialog, Form, FormNumber, useSubmit, useZodForm } from "@/components/ui";
@@ -14,7 +15,7 @@ export function HoldDialog({ inquiry, onClose }: { inquiry: Inquiry; onClose: ()
 	const { t } = useTranslation("inquiries");
 	const { attempt, notice } = useSeenVersion(inquiry);
 	const form = useZodForm(termsSchema, {
-		lines: inquiry.lines.map(({ productId, qty }) => ({ productId, qty })),
+		lines: linesToServe(inquiry).map(({ productId, qty }) => ({ productId, qty })),
 	});
 	const usualHours = useRouteQuery("company", storefrontRoutes.settings).data?.holdHours;
 	useEffect(() => {
