@@ -101,6 +101,15 @@ test.each(["column", "raster"] as const)("the printer reads a receipt with a %s 
 	expect(Buffer.from(images[0].bmpBase64, "base64").subarray(62).toString("hex")).toMatch(/^80(00)+010000$/);
 });
 
+test("the printer answers a status request, also one split between packets", async () => {
+	const socket = connect(sandbox.printerPort, "127.0.0.1");
+	socket.write("\x10\x04\x01\x10");
+	expect(await once(socket, "data")).toEqual([Buffer.of(0x12)]);
+	socket.end("\x04\x02");
+	expect(await socket.toArray()).toEqual([Buffer.of(0x12)]);
+	expect((await get("/prints")).items[0].commands).toEqual(["status"]);
+});
+
 test("the printer names what it cannot read, can be off, and can drop a job halfway", async () => {
 	expect((await print(Buffer.from("uno\n\x1bZ\x1dv0"))).commands).toEqual([
 		"unknown ESC Z",

@@ -10,7 +10,7 @@ import {
 } from "./paper";
 
 const [lineFeed, carriageReturn, space] = [0x0a, 0x0d, 0x20];
-const prefixes: Record<number, string> = { 27: "ESC", 28: "FS", 29: "GS" };
+const prefixes: Record<number, string> = { 16: "DLE", 27: "ESC", 28: "FS", 29: "GS" };
 const alignments: Alignment[] = ["left", "center", "right"];
 const plain: Style = { font: "A", bold: false, underline: false, invert: false, width: 1, height: 1 };
 /** Epson's numbers for the European code pages. Under any other, only ASCII is readable. */
@@ -50,6 +50,7 @@ class Decoder {
 
 	private readonly commands: Record<string, [name: string, run: () => unknown]> = {
 		"ESC @": ["init", () => this.reset()],
+		"DLE \x04": ["status", () => this.take(1)],
 		"FS .": ["chineseModeOff", () => {}],
 		"ESC t": ["codePage", () => (this.codePage = this.byte())],
 		"ESC a": ["align", () => (this.align = alignments[this.byte() & 3] ?? "left")],

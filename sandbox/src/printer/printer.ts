@@ -13,6 +13,13 @@ export type Job = { id: number; receivedAt: string; chunks: Buffer[] };
 
 const largestJob = megabyte;
 
+/** `DLE EOT n` asks for a status. A printer answers as the bytes arrive, whatever command they are inside. */
+const statusRequests = ["\x10\x04\x01", "\x10\x04\x02", "\x10\x04\x03", "\x10\x04\x04"];
+const allIsWell = 0x12;
+
+const countStatusRequests = (received: string): number =>
+	statusRequests.reduce((count, request) => count + received.split(request).length - 1, 0);
+
 export function describeJob({ id, receivedAt, chunks }: Job): object {
 	const bytes = Buffer.concat(chunks);
 	const { marks, commands } = decodeEscPos(bytes);
@@ -65,6 +72,7 @@ export class Printer {
 
 	private receive(socket: Socket): void {
 		const job: Job = { id: ++this.lastId, receivedAt: new Date(this.now()).toISOString(), chunks: [] };
+		let tail = "";
 		this.sockets.add(socket);
 		socket.on("close", () => this.sockets.delete(socket));
 		socket.on("error", () => socket.destroy());
@@ -72,7 +80,11 @@ export class Printer {
 			const drops = this.mode === "drop" || socket.bytesRead > largestJob;
 			job.chunks.push(drops ? chunk.subarray(0, chunk.length >> 1) : chunk);
 			this.jobs.set(String(job.id), job, socket.bytesRead + 1024);
+			// A request can be split between two packets.
+			const received = tail + chunk.toString("latin1");
+			tail = received.slice(-2);
 			if (drops) socket.resetAndDestroy();
+			else socket.write(Buffer.alloc(countStatusRequests(received), allIsWell));
 		});
 	}
 }
