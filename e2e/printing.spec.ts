@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { Jimp } from "jimp";
+import { readPdf } from "../backend/test/support/pdf";
 import { button, expect, expectAccessible, field, shown, test } from "./support/test";
+
+const NAME = 'Broca 1/4" Negro & Rojo <nueva>';
 
 const logo = () => new Jimp({ width: 120, height: 40, color: 0x862c2cff }).getBuffer("image/png");
 
@@ -70,6 +73,43 @@ test("a template shows as it is typed, and a printer that uses it prints with no
 		logos: 1,
 	});
 	await shop.restart();
+});
+
+test("case 10: a past sale reprints as a copy on each paper, and is mailed and shared as a PDF", async ({
+	shop,
+	open,
+	page,
+}) => {
+	const product = await shop.addProduct({ name: NAME });
+	const customer = await shop.addContact({ email: "cliente@example.com" });
+	const ticket = await shop.reaches(
+		await shop.sell([{ productId: product.id, qty: 1 }], { customerId: customer.id }),
+	);
+	const printed = await watchPrints(page);
+	await open(`documents/${ticket.id}`, { as: "cashier" });
+
+	const usual = await printed(button(page, "Imprimir"));
+	expect(usual).toMatchObject({ millimetres: 72, isSheet: false });
+	for (const text of [NAME, "COPIA", "PRÁCTICA", ticket.consecutive]) expect(usual.text).toContain(text);
+	await button(page, "Elegir impresora o papel").click();
+	expect(await printed(button(page, /^Hoja A4/))).toMatchObject({
+		isSheet: true,
+		text: expect.stringContaining(NAME),
+	});
+
+	await button(page, "Correo").click();
+	await expect(field(page, "Correo del cliente")).toHaveValue("cliente@example.com");
+	await field(page, "Correo del cliente").fill("contadora@");
+	await button(page, "Enviar").click();
+	await expect(field(page, "Correo del cliente")).toHaveAccessibleDescription(/nombre@ejemplo/);
+	await field(page, "Correo del cliente").fill("contadora@example.com");
+	await button(page, "Enviar").click();
+	await expect.poll(() => shop.mailTo("contadora@example.com")).toHaveLength(1);
+
+	const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Compartir").click()]);
+	expect(download.suggestedFilename()).toBe(`${ticket.key}.pdf`);
+	const pdf = await readPdf(Buffer.concat(await (await download.createReadStream()).toArray()));
+	expect(pdf.text).toContain(NAME);
 });
 
 test("the receipt link fits a customer's phone, before and after the document exists @phone", async ({

@@ -17,13 +17,15 @@ export const isBelowMinimum = (item: Pick<CatalogItem, "stock" | "minStock" | "i
 export const availableStock = (item: Pick<CatalogItem, "stock" | "held">): number =>
 	item.held ? difference(item.stock, item.held) : item.stock;
 
-/** What the category and stock chips leave in a list; undefined when they leave everything. */
+/** What the filters leave in a list; undefined when they leave everything. */
 export function itemFilter(by: {
 	category?: string;
 	stock?: StockFilter;
+	withoutCabys?: boolean;
 }): ((item: CatalogItem) => boolean) | undefined {
-	if (!by.category && !by.stock) return undefined;
+	if (!by.category && !by.stock && !by.withoutCabys) return undefined;
 	return (item) =>
 		(!by.category || item.category === by.category) &&
+		(!by.withoutCabys || !item.cabys) &&
 		(!by.stock || (by.stock === "low" ? isBelowMinimum(item) : stockLevel(item) === "out"));
 }

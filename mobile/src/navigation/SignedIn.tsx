@@ -7,6 +7,7 @@ import { SyncProvider } from "@/components/sync/SyncProvider";
 import { Button, EmptyState, ErrorState, Screen, Skeleton } from "@/components/ui";
 import { isRefusal } from "@/lib/errors";
 import { CompanySetupScreen } from "@/screens/access/CompanySetupScreen";
+import { useFreshStationery } from "@/services/printing/stationery";
 import { useSessionRefresh } from "@/services/queries/useSessionRefresh";
 import { endSession, useMay, useSession } from "@/store/session";
 import { AppNavigator } from "./AppNavigator";
@@ -16,6 +17,7 @@ import { SETUP_SCREEN } from "./tabs";
 export function SignedIn(): ReactNode {
 	const { t } = useTranslation(["access", "common"]);
 	const { error, refetch } = useSessionRefresh();
+	useFreshStationery();
 	const hasCompany = useSession((session) => session.company !== null);
 	const maySetUp = useMay("manage");
 	const missing = isRefusal(error, "company_missing");

@@ -21,6 +21,7 @@ import {
 import { useDebounced } from "@/lib/useDebounced";
 import { useCatalogSearch, useCategories } from "@/services/sync/catalog";
 
+/** "Select all" must reach every match, not one page of them. */
 const EVERY_MATCH = 1_000_000;
 
 export function AssignCabysScreen(): ReactNode {
@@ -34,8 +35,12 @@ export function AssignCabysScreen(): ReactNode {
 	const q = useDebounced(text.trim());
 	const categories = useCategories();
 	// The screen stays mounted behind the till, where listing everything after each sale would slow it down.
-	const { items, loading } = useCatalogSearch({ q, category, limit: useIsFocused() ? EVERY_MATCH : 1 });
-	const shown = useMemo(() => items.filter((item) => includeCoded || !item.cabys), [items, includeCoded]);
+	const { items: shown, loading } = useCatalogSearch({
+		q,
+		category,
+		withoutCabys: !includeCoded,
+		limit: useIsFocused() ? EVERY_MATCH : 1,
+	});
 	// Only what is in view can be assigned, so a tick left from an earlier search changes nothing.
 	const chosen = useMemo(() => shown.filter(({ id }) => ticked.has(id)), [shown, ticked]);
 

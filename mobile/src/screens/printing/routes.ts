@@ -1,5 +1,4 @@
 import type { ScreenTable } from "@/navigation/screenTable";
-import { keepStationeryFresh } from "@/services/printing/stationery";
 import { PrintersScreen } from "./PrintersScreen";
 import { TemplateScreen } from "./TemplateScreen";
 import { TemplatesScreen } from "./TemplatesScreen";
@@ -15,5 +14,3 @@ export const printingScreens: ScreenTable<PrintingParams> = {
 	Templates: { path: "settings/templates", component: TemplatesScreen, permission: "manage" },
 	Template: { path: "settings/template", component: TemplateScreen, permission: "manage" },
 };
-
-keepStationeryFresh();

@@ -5,12 +5,10 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button, Form, FormText, PickerField, showRefusal } from "@/components/ui";
 import { files } from "@/devices/files";
+import { toBase64 } from "@/lib/base64";
 import { isRefusal } from "@/lib/errors";
 import { FormSecret } from "./FormSecret";
 import { type CredentialsForm, usePhoneCopy } from "./useTax";
-
-const toBase64 = (bytes: Uint8Array): string =>
-	btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
 
 export function CredentialsFields({
 	form,

@@ -1,12 +1,11 @@
 import type { Company } from "@pos/core/api/company";
 import { type PrintTemplate, printLogoSchema, templateRoutes, templateSchema } from "@pos/core/api/printing";
 import { may } from "@pos/core/permissions";
-import { QueryObserver, type UseQueryOptions, type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { type UseQueryOptions, type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { z } from "zod";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 import { api } from "@/lib/api";
-import { queryClient } from "@/lib/queryClient";
 import { persisted } from "@/lib/storage";
 import { useCompany, useSession } from "@/store/session";
 
@@ -46,15 +45,12 @@ export function useTemplates(): Pick<UseQueryResult<PrintTemplate[]>, "data" | "
 }
 
 /** Fetches ahead while a seller is signed in, because the first print may come after the connection is gone. */
-export function keepStationeryFresh(): void {
-	let stopWatching: (() => void) | undefined;
-	const follow = ({ user, company }: ReturnType<typeof useSession.getState>): void => {
-		stopWatching?.();
-		const sells = user && company && may(user.role, "sell");
-		stopWatching = sells
-			? new QueryObserver(queryClient, templatesQuery(company)).subscribe(() => undefined)
-			: undefined;
-	};
-	follow(useSession.getState());
-	useSession.subscribe(follow);
+export function useFreshStationery(): void {
+	const { user, company } = useSession();
+	const enabled = !!user && !!company && may(user.role, "sell");
+	useQuery({
+		...templatesQuery({ logoFileId: company?.logoFileId ?? null }),
+		enabled,
+		notifyOnChangeProps: [],
+	});
 }

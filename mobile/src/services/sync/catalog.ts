@@ -13,6 +13,7 @@ export interface CatalogQuery {
 	category?: string | null;
 	stock?: StockFilter | null;
 	archived?: boolean;
+	withoutCabys?: boolean;
 	/** How many at first, and how many more at each `loadMore`. */
 	limit?: number;
 }
@@ -50,17 +51,17 @@ export function useCatalogLoading(): boolean {
 }
 
 export function useCatalogSearch(query: CatalogQuery): CatalogResults {
-	const { q, mode, category, stock, archived, limit = 50 } = query;
-	const key = JSON.stringify([q, mode, category, stock, archived]);
+	const { q, mode, category, stock, archived, withoutCabys, limit = 50 } = query;
+	const key = JSON.stringify([q, mode, category, stock, archived, withoutCabys]);
 	const [paging, setPaging] = useState({ key, pages: 1 });
 	const pages = paging.key === key ? paging.pages : 1;
 	const wanted = limit * pages;
 
 	const found = useCatalog(
 		useCallback(() => {
-			const filter = itemFilter({ category: category ?? undefined, stock: stock ?? undefined });
+			const filter = itemFilter({ category: category ?? undefined, stock: stock ?? undefined, withoutCabys });
 			return replica.shown.search({ q, mode, archived, filter, limit: wanted + 1 }).items;
-		}, [q, mode, category, stock, archived, wanted]),
+		}, [q, mode, category, stock, archived, withoutCabys, wanted]),
 	);
 	const more = found.length > wanted;
 	const items = useMemo(() => found.slice(0, wanted), [found, wanted]);
