@@ -47,6 +47,15 @@ test("case 23: a scan takes the exact code and never a longer one", () => {
 	expect(shop.findByScan("")).toBeNull();
 });
 
+test("a filter that few pass lists them alphabetically, without the removed ones", () => {
+	const items = Array.from({ length: 5000 }, (_, n) => catalogItem(`p${5000 - n}`, `Pieza ${5000 - n}`));
+	const catalog = catalogOf(items);
+	catalog.apply([], ["p2000"]);
+	const filter = (item) => item.id.endsWith("000");
+	expect(ids(catalog, { q: "", filter })).toEqual(["p1000", "p3000", "p4000", "p5000"]);
+	expect(ids(catalog, { q: "", filter, offset: 1, limit: 2 })).toEqual(["p3000", "p4000"]);
+});
+
 test("a pack's barcode gives the pack", () => {
 	expect(shop.findByScan(" caja-1 ")).toEqual({ item: shop.get("screw"), pack: box });
 });

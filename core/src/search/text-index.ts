@@ -27,6 +27,9 @@ const sortKey = (plain: string): string =>
 /** More than there are slots, so that a score and a rank share one number. */
 const RANKS = 2 ** 22;
 
+/** Alphabetical order jumps about in memory. Once a filter has refused this many, reading all by slot is quicker. */
+const MAX_REFUSALS_IN_ORDER = 2000;
+
 /**
  * Finds short texts, such as product names, by their words. The results depend on the texts and their ids only,
  * never on the order in which they were set.
@@ -98,6 +101,7 @@ export class TextIndex<Value> {
 		}
 		const terms = readQuery(typed);
 		const thesauri = thesaurus ? [thesaurus, starterThesaurus()] : [starterThesaurus()];
+		// A query of signs alone, such as `%`, is looked for as it is.
 		return this.best(
 			terms.length > 0 ? this.score(terms, thesauri, nearest) : this.containing(typed),
 			limit,
@@ -107,20 +111,23 @@ export class TextIndex<Value> {
 
 	private list(prefix: string, limit: number, accept?: (value: Value) => boolean): Value[] {
 		const found: Value[] = [];
+		let refusalsLeft = prefix === "" ? MAX_REFUSALS_IN_ORDER : Number.POSITIVE_INFINITY;
 		this.alphabetical.walk(prefix, (slot) => {
 			const value = this.values[slot] as Value;
-			if (found.length < limit && (!accept || accept(value))) found.push(value);
-			return found.length < limit;
+			if (accept && !accept(value)) refusalsLeft--;
+			else if (found.length < limit) found.push(value);
+			return found.length < limit && refusalsLeft > 0;
 		});
-		return found;
+		return refusalsLeft > 0 ? found : this.best(this.containing(""), limit, accept);
 	}
 
-	/** A query of signs alone, such as `%`, is looked for as it is. */
-	private containing(signs: string): Scored {
+	/** The texts that hold these very characters, all with one score. */
+	private containing(characters: string): Scored {
 		const slots = new Int32Array(this.texts.length);
 		let count = 0;
 		this.texts.forEach((text, slot) => {
-			if (text.includes(signs)) slots[count++] = slot;
+			if (this.values[slot] !== undefined && (characters === "" || text.includes(characters)))
+				slots[count++] = slot;
 		});
 		return { count, slots, scores: new Int32Array(count) };
 	}
