@@ -27,7 +27,8 @@ function rowXml(row: WrittenRow, number: number): string {
 		if (typeof value === "number") return `<c ${place}><v>${value}</v></c>`;
 		// `_x0041_` is the format's own escape, so text that looks like one has its underscore escaped.
 		const text = escapeHtml(value).replace(/_(?=x[0-9a-f]{4}_)/gi, "_x005F_");
-		return `<c ${place} t="inlineStr"><is><t>${text}</t></is></c>`;
+		// The shortest form of text, as SheetJS writes it: an import counts the unpacked size.
+		return `<c ${place} t="str"><v>${text}</v></c>`;
 	});
 	return `<row r="${number}">${cells.join("")}</row>`;
 }
