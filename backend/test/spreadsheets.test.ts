@@ -32,6 +32,13 @@ test.each([
 	expect(await rowsOf(file)).toEqual(table);
 });
 
+test.each(["utf-8", "windows-1252"])("reads a long file in %s whose accents come late", async (encoding) => {
+	const plain = Array(20_000).fill(["T-1", "Tornillo de punta fina", "25"]);
+	const rows = [...plain, ...Array(9000).fill(table[2]), ["T-2", "Tubo de 2” a 3 €", "1"]];
+	const file = encode(rows.map((row) => row.join(";")).join("\n"), encoding);
+	expect(JSON.stringify(await rowsOf(file))).toBe(JSON.stringify(rows));
+});
+
 test("an empty cell between tabs keeps its column", async () => {
 	expect(await rowsOf("a\tb\tc\n\t\t3\n1\t\t3")).toEqual([
 		["a", "b", "c"],

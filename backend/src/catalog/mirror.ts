@@ -5,6 +5,7 @@ import type { Database } from "../db/database";
 import { setting } from "../db/settings";
 import { epochSetting, readChanges, type StoredChanges } from "./changes";
 import type { StoredProduct } from "./product-rows";
+import { SharedText } from "./shared-text";
 
 const PAGE_SIZE = 1000;
 
@@ -17,6 +18,7 @@ export const synonymsSetting = setting<string[][]>("synonyms");
 export class CatalogMirror {
 	readonly products = new Catalog<StoredProduct>();
 	version = 0;
+	private readonly texts = new SharedText();
 	private readonly listeners: ((changes: StoredChanges) => void)[] = [];
 	private running: Promise<void> = Promise.resolve();
 	private queued: Promise<void> | undefined;
@@ -63,6 +65,7 @@ export class CatalogMirror {
 		for (;;) {
 			const changes = await readChanges(this.database.read, this.version, PAGE_SIZE);
 			if (changes.version === this.version) return;
+			for (const product of changes.products) this.texts.share(product, this.products.get(product.id));
 			this.products.apply(changes.products, changes.removedIds);
 			this.version = changes.version;
 			for (const listener of this.listeners) listener(changes);

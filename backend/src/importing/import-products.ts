@@ -2,7 +2,6 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import type { ImportOptions, ImportProgress, ImportReport } from "@pos/core/api/importing";
 import { ImportPlan } from "@pos/core/importing/plan";
 import { mergeProblems } from "@pos/core/importing/problems";
-import type { ProductRow } from "@pos/core/importing/rows";
 import { Refusal } from "@pos/core/refusal";
 import { currentCompany } from "../company/company";
 import type { Context } from "../context";
@@ -10,6 +9,7 @@ import { inChunks } from "../db/stored";
 import { Workers } from "../workers/workers";
 import { applyPlan } from "./apply-plan";
 import type { ReadList, readList } from "./read-list.worker";
+import { unpackRows } from "./row-pages";
 
 const READER = new URL("./read-list.worker.ts", import.meta.url);
 const LONG_LIST_BYTES = 1_000_000;
@@ -22,11 +22,13 @@ interface ImportRequest {
 	progress: ImportProgress;
 }
 
-/** A long list gets a thread of its own, which ends and gives its memory back before the writing starts. */
+/** A long list moves to a thread of its own, which ends and gives its memory back before the writing starts. */
 async function readInWorker(context: Context, input: Parameters<typeof readList>[0]): Promise<ReadList> {
 	if (input.file.length < LONG_LIST_BYTES) return context.workers.run<typeof readList>(READER, input);
 	const workers = new Workers();
-	return workers.run<typeof readList>(READER, input).finally(() => workers.close());
+	return workers
+		.run<typeof readList>(READER, input, [input.file.buffer as ArrayBuffer])
+		.finally(() => workers.close());
 }
 
 async function makePlan(context: Context, list: ReadList, stockIsCount: boolean): Promise<ImportPlan> {
@@ -36,9 +38,10 @@ async function makePlan(context: Context, list: ReadList, stockIsCount: boolean)
 		await nextTurn();
 	}
 	for (let page = list.pages.shift(); page; page = list.pages.shift()) {
-		for (const row of JSON.parse(page) as ProductRow[]) plan.add(row);
+		for (const row of unpackRows(page)) plan.add(row);
 		await nextTurn();
 	}
+	plan.finish();
 	return plan;
 }
 

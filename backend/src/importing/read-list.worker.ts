@@ -6,14 +6,14 @@ import { type ProductRow, type RowTally, readProductRows } from "@pos/core/impor
 import type { Currency } from "@pos/core/money";
 import { readSpreadsheet } from "../spreadsheets/read";
 import { serveInWorker } from "../workers/serve";
+import { packRows, type RowPage } from "./row-pages";
 
 const ROWS_PER_PAGE = 500;
 
 export interface ReadList {
 	layout: ImportLayout;
 	tally: RowTally;
-	/** Each is a `ProductRow[]` as JSON. Receiving them all as objects would stall the main thread. */
-	pages: string[];
+	pages: RowPage[];
 	/** The same for the same sheet of the same file. */
 	fingerprint: string;
 }
@@ -26,13 +26,13 @@ export async function readList(input: {
 	const table = findTable(await readSpreadsheet(input.file), input.options);
 	const tally: RowTally = { skipped: 0, notProducts: 0, problems: noProblems() };
 	for (const finding of table.findings) addProblem(tally.problems, finding);
-	const pages: string[] = [];
+	const pages: RowPage[] = [];
 	if (table.findings.every(({ outcome }) => outcome !== "blocked")) {
 		const page: ProductRow[] = [];
 		for (const row of readProductRows(table, input.currency, tally)) {
-			if (page.push(row) === ROWS_PER_PAGE) pages.push(JSON.stringify(page.splice(0)));
+			if (page.push(row) === ROWS_PER_PAGE) pages.push(packRows(page.splice(0)));
 		}
-		pages.push(JSON.stringify(page));
+		pages.push(packRows(page));
 	}
 	const fingerprint = createHash("sha256").update(input.file).update(table.layout.sheet).digest("hex");
 	return { layout: table.layout, tally, pages, fingerprint };

@@ -17,7 +17,7 @@ export async function readSpreadsheet(file: Uint8Array): Promise<[Sheet, ...Shee
 	if (OTHER_FORMATS.some((start) => signature.startsWith(start))) throw new Refusal("not_a_spreadsheet");
 	let sheets: Sheet[];
 	try {
-		sheets = signature === ZIP ? await readXlsx(bytes) : [{ name: "", rows: readCsv(bytes) }];
+		sheets = signature === ZIP ? await readXlsx(bytes) : [{ name: "", rows: await readCsv(bytes) }];
 	} catch (error) {
 		throw error instanceof Refusal ? error : new Refusal("not_a_spreadsheet", { cause: String(error) });
 	}

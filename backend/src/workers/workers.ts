@@ -3,8 +3,12 @@ import { Refusal } from "@pos/core/refusal";
 import type { WorkerAnswer } from "./serve";
 
 const IDLE_MS = 15_000;
-/** A file that needs more ends its own thread, and the server goes on. */
-const resourceLimits = { maxOldGenerationSizeMb: 1024 };
+const resourceLimits = {
+	// A file that needs more ends its own thread, and the server goes on.
+	maxOldGenerationSizeMb: 1024,
+	// By default each thread keeps 48 MB for its newest objects.
+	maxYoungGenerationSizeMb: 12,
+};
 
 /** Starts a `*.worker.ts` file. The build puts each beside the program as JavaScript; source needs a loader. */
 function spawnWorker(file: URL): Worker {

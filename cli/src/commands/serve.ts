@@ -1,11 +1,13 @@
 import { X509Certificate } from "node:crypto";
 import { findCompany } from "@pos/backend/company/company";
 import { startServer } from "@pos/backend/server";
+import { keepHeapTight } from "../heap";
 import { startSandboxProcess } from "../sandbox-process";
 import type { Settings } from "../settings";
 import { explainPort } from "./explain-port";
 
 export async function serve({ sandboxPort, sharedSandbox, ...settings }: Settings): Promise<void> {
+	keepHeapTight();
 	const sandbox = sharedSandbox
 		? { ...sharedSandbox, close: (): void => {} }
 		: await startSandboxProcess(sandboxPort).catch(explainPort("PORT or SANDBOX_PORT", sandboxPort));

@@ -38,11 +38,15 @@ export function changesOf(
 	if (!product) return changes;
 	if (values.unit && values.unit !== product.unit) changes.unitLabel ??= null;
 	keepBarcodesApart(changes, product);
-	if (packs && writePacks(packs) === writePacks(product.packs)) delete changes.packs;
-	for (const field of Object.keys(changes) as (keyof ProductChanges)[]) {
-		if (JSON.stringify(changes[field]) === JSON.stringify(product[field])) delete changes[field];
-	}
-	return changes;
+	const differs = (field: keyof ProductChanges): boolean => {
+		if (field === "packs") return writePacks(packs ?? []) !== writePacks(product.packs);
+		const [after, before] = [changes[field], product[field]];
+		return after !== before && JSON.stringify(after) !== JSON.stringify(before);
+	};
+	// A new object: one with fields deleted takes several times the memory, and a plan holds one for every row.
+	return Object.fromEntries(
+		Object.entries(changes).filter(([field]) => differs(field as keyof ProductChanges)),
+	);
 }
 
 /** The row without the barcodes that `refuse` turns down. It is asked once for each, in the row's order. */

@@ -103,6 +103,11 @@ export class ImportPlan {
 		});
 	}
 
+	/** Call it after the last row. It lets go of the catalogue, whose products the writes are about to replace. */
+	finish(): void {
+		for (const known of [this.byCode, this.barcodeHolders, this.barcodeRows]) known.clear();
+	}
+
 	/** A barcode stays with the product that has it, or else goes to the first row that names it. */
 	private claim(barcode: string, row: number, product: Product | undefined): boolean {
 		const key = barcodeKey(barcode);
