@@ -6,6 +6,8 @@ const backendTests = ["backend/test/**/*.test.ts"];
 export default defineConfig({
 	resolve: { alias: { "@": fileURLToPath(new URL("mobile/src", import.meta.url)) } },
 	test: {
+		// Each test opens its own shop; loading the server anew for every file would double the run.
+		isolate: false,
 		testTimeout: 90_000,
 		hookTimeout: 90_000,
 		projects: [

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { DAY_MS } from "@pos/core/time";
 import { expect, test } from "vitest";
 import { readCompany } from "../src/company/company";
+import { adoptNewKey } from "../src/operations/secret-key";
 import { signingKeyFor } from "../src/tax/signing-key";
 import { exampleCompany } from "./support/shop";
 import { postgresUrl, testShop } from "./support/test-shop";
@@ -43,6 +44,7 @@ test("credentials are stored encrypted and never sent back; under another secret
 	}
 
 	shop.settings.secretKey = randomBytes(32);
+	await adoptNewKey(shop.settings, shop.context.database);
 	await shop.restart();
 	await expect(keyInUse(shop.context)).rejects.toMatchObject({ code: "signing_key_unreadable" });
 	expect((await shop.owner.get("/company/tax-status")).sandbox.problem).toBe("unreadable");

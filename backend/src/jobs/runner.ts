@@ -1,7 +1,7 @@
 import { setMaxListeners } from "node:events";
 import { setTimeout as delay } from "node:timers/promises";
 import { MINUTE_MS } from "@pos/core/time";
-import { type Selectable, sql } from "kysely";
+import { type Selectable, type SelectQueryBuilder, sql } from "kysely";
 import type { Logger } from "pino";
 import type { Clock } from "../config";
 import type { Database, Db, Tx } from "../db/database";
@@ -14,6 +14,8 @@ interface Lane {
 	job: Job<unknown>;
 	handler: JobHandler<unknown>;
 	running: Set<Promise<void>>;
+	/** Jobs begun here and not yet saved. A leap of the clock may end their leases, and must not start them again. */
+	inHand: Set<number>;
 }
 
 /** Longer than any one run. After it, another process takes over the job of one that died. */
@@ -31,7 +33,7 @@ const backOff = (attempts: number): number => Math.min(1000 * 2 ** (attempts - 1
 export class JobRunner {
 	private readonly lanes = new Map<string, Lane>();
 	private readonly stopping = new AbortController();
-	private readonly finished: ((tx: Tx) => Promise<void>)[] = [];
+	private readonly finished: (() => Promise<void>)[] = [];
 	private looping: Promise<void> | undefined;
 	private woken = false;
 	private lastQueuedAt = 0;
@@ -50,7 +52,12 @@ export class JobRunner {
 	}
 
 	handle<Payload>(job: Job<Payload>, handler: JobHandler<Payload>): void {
-		this.lanes.set(job.kind, { job, handler: handler as JobHandler<unknown>, running: new Set() });
+		this.lanes.set(job.kind, {
+			job,
+			handler: handler as JobHandler<unknown>,
+			running: new Set(),
+			inHand: new Set(),
+		});
 	}
 
 	async start(): Promise<void> {
@@ -142,12 +149,13 @@ export class JobRunner {
 		return nextAt - now;
 	}
 
-	private unleased(db: Db, lane: Lane, now: number) {
-		return db
+	private unleased(db: Db, { job, inHand }: Lane, now: number): SelectQueryBuilder<Tables, "jobs", object> {
+		const free = db
 			.selectFrom("jobs")
-			.where("kind", "=", lane.job.kind)
+			.where("kind", "=", job.kind)
 			.where("leasedUntil", "<=", now)
 			.orderBy("runAt");
+		return inHand.size > 0 ? free.where("id", "not in", [...inHand]) : free;
 	}
 
 	private lease({ db, now }: Tx, lane: Lane): Promise<JobRow[]> {
@@ -162,11 +170,12 @@ export class JobRunner {
 
 	private begin(lane: Lane, row: JobRow): void {
 		const run = this.run(lane, row).then((finish) => {
-			this.finished.push(finish);
+			this.finished.push(() => this.database.write(finish).finally(() => lane.inHand.delete(row.id)));
 			lane.running.delete(run);
 			this.wake();
 		});
 		lane.running.add(run);
+		lane.inHand.add(row.id);
 	}
 
 	private async run({ job, handler }: Lane, row: JobRow): Promise<(tx: Tx) => Promise<void>> {
@@ -209,7 +218,7 @@ export class JobRunner {
 
 	/** An outcome that cannot be saved is left to its lease, and the job runs again. */
 	private async saveFinished(): Promise<void> {
-		const saves = this.finished.splice(0).map((finish) => this.database.write(finish));
+		const saves = this.finished.splice(0).map((save) => save());
 		for (const outcome of await Promise.allSettled(saves)) {
 			if (outcome.status === "rejected")
 				this.log.error({ err: outcome.reason }, "could not save a job's outcome");

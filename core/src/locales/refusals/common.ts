@@ -14,7 +14,7 @@ export const commonRefusals = {
 	body_too_complex: { status: 413, es: "Los datos superan el límite de {{items}} elementos por lista, {{values}} valores o {{depth}} niveles.", en: "The request is over the limit of {{items}} items a list, {{values}} values or {{depth}} levels." },
 	too_much_memory: { status: 413, es: "Procesar esto requiere más de 1 GB de memoria. Divídalo en partes.", en: "This takes more than 1 GB of memory to process. Split it into parts." },
 	too_many_requests: { status: 429, es: "Demasiados intentos. Pruebe de nuevo en {{minutes}} min.", en: "Too many tries. Try again in {{minutes}} min." },
-	server_fault: { status: 500, es: "El servidor falló y no guardó nada. Intente de nuevo.", en: "The server failed and saved nothing. Try again." },
+	server_fault: { status: 500, es: "El servidor falló. Intente de nuevo.", en: "The server failed. Try again." },
 	database_unavailable: { status: 503, es: "La base de datos no responde. Intente de nuevo.", en: "The database is not answering. Try again." },
 	disk_full: { status: 507, es: "El disco del servidor está lleno y no se guardó nada. Libere espacio e intente de nuevo.", en: "The server's disk is full and nothing was saved. Free some space and try again." },
 

@@ -11,6 +11,7 @@ import { useWelcome } from "@/components/welcome/useWelcome";
 import { longDay } from "@/components/welcome/words";
 import { errorMessage } from "@/lib/errors";
 import type { ScreenProps } from "@/navigation/types";
+import { BackupAlerts } from "@/screens/operations/BackupAlerts";
 import { TaxAlerts } from "@/screens/tax/TaxAlerts";
 import { useConnection } from "@/services/sync/connection";
 import { useQueue } from "@/services/sync/queue";
@@ -50,6 +51,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
 				<Banner message={t("unsent", { count: unsent })} onPress={() => navigation.navigate("Queue")} />
 			)}
 			<TaxAlerts />
+			<BackupAlerts />
 			{welcome ? <Overview stale={stale} welcome={welcome} /> : !stale && <Skeleton height={112} rows={3} />}
 			<Tiles />
 		</Screen>
