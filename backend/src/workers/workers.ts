@@ -1,4 +1,4 @@
-import { Worker } from "node:worker_threads";
+import { type TransferListItem, Worker } from "node:worker_threads";
 import { Refusal } from "@pos/core/refusal";
 import type { WorkerAnswer } from "./serve";
 
@@ -33,11 +33,12 @@ export class Workers {
 	run<Task extends (input: never) => unknown>(
 		file: URL,
 		input: Parameters<Task>[0],
+		transfer: TransferListItem[] = [],
 	): Promise<Awaited<ReturnType<Task>>> {
 		const thread = this.threads.get(file.href) ?? this.start(file);
 		clearTimeout(thread.idleTimer);
 		return new Promise((resolve, reject) => {
-			thread.worker.postMessage(input);
+			thread.worker.postMessage(input, transfer);
 			thread.waiting.push({ resolve, reject });
 		});
 	}
