@@ -1,3 +1,4 @@
+import { fileURLToPath } from "node:url";
 import { createLog } from "../../src/log";
 import { checkShop } from "../../src/operations/check/check";
 import { testShop } from "../support/test-shop";
@@ -11,13 +12,15 @@ const HANG_MS = 45_000;
 const MAX_GROWTH_MB = 1200;
 
 /** A shop that notes every 5xx, hang, malformed refusal and logged error. `faults()` adds what is wrong with its data. */
-export async function probedShop(options = {}) {
+export async function probedShop() {
 	const noted = new Map<string, string>();
 	const note = (kind: string, example = "") => noted.set(kind, noted.get(kind) ?? example.slice(0, 700));
 	const log = createLog("error");
 	log.error = ({ err, route }, message) =>
 		note(`${message} ${route ?? ""}: ${err?.message?.slice(0, 80)}`, err?.stack);
-	const shop = await testShop({ config: { log }, ...options });
+	// The page's source has the same head as its build, and is always there.
+	const storefrontDir = fileURLToPath(new URL("../../../storefront", import.meta.url));
+	const shop = await testShop({ config: { log, storefrontDir } });
 	const startMb = process.memoryUsage.rss() / 2 ** 20;
 
 	async function probe(label: string, path: string, { token = shop.owner.token, headers = {}, ...init }) {

@@ -80,7 +80,7 @@ export const idType = z.enum(idTypes);
 export const idNumber = z
 	.string()
 	.overwrite((value) =>
-		value
+		cleanLine(value)
 			.toUpperCase()
 			.replace(/[\s.-]/g, "")
 			.replace(/^0(?=\d{9}$)/, ""),

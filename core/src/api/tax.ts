@@ -11,6 +11,12 @@ export type PracticeTarget = (typeof practiceTargets)[number];
 /** Real keys take about 5 KB. */
 const MAX_P12_BASE64 = 100_000;
 
+/** Kept as typed, spaces too. Half of a surrogate pair cannot be written in an address. */
+const password = z
+	.string()
+	.max(200)
+	.regex(/^\P{Cs}*$/u);
+
 export const taxCredentialsSchema = z.object({
 	p12Base64: z
 		.string()
@@ -19,7 +25,7 @@ export const taxCredentialsSchema = z.object({
 	/** Four digits on older keys, longer on new ones. */
 	p12Pin: z.string().min(1).max(200),
 	username: text(200),
-	password: z.string().min(1).max(200),
+	password: password.min(1),
 	env: z.enum(environments),
 	/** Counts only with `env: sandbox`. Left out, it is `builtIn`. */
 	target: z.enum(practiceTargets).optional(),
@@ -56,7 +62,7 @@ export const mailServerSchema = z.object({
 	security: z.enum(mailSecurities),
 	username: text(200, 0),
 	/** Left out, the stored one is kept if the host and the username are the same. */
-	password: z.string().max(200).optional(),
+	password: password.optional(),
 	from: email,
 });
 export type MailServerInput = z.output<typeof mailServerSchema>;
