@@ -96,6 +96,8 @@ export async function openShop({
 		checkReplies: true,
 		...config,
 	};
+	// A test may later point `settings` at a line that it cuts.
+	const firstSettings = { ...settings };
 	const first = await startServer(settings);
 	const port = Number(new URL(first.url).port);
 	const url = `http://127.0.0.1:${port}`;
@@ -186,7 +188,7 @@ export async function openShop({
 			return siblings.at(-1);
 		},
 		async close() {
-			if (process.env.ISSUED_XML_DIR) await saveIssuedXml(settings, process.env.ISSUED_XML_DIR);
+			if (process.env.ISSUED_XML_DIR) await saveIssuedXml(firstSettings, process.env.ISSUED_XML_DIR);
 			await Promise.all([shop.server, ...siblings].map((server) => server.close()));
 			await standIns.close();
 			rmSync(dataDir, { recursive: true, force: true });
