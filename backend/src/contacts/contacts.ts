@@ -9,10 +9,11 @@ import { storeFlag } from "../db/stored";
 import type { Tables } from "../db/tables/all";
 import { found } from "../http/errors";
 import { liftOptOut, recordOptOuts } from "./opt-outs";
+import { nextContactVersion } from "./versions";
 
 type ContactRow = Selectable<Tables["contacts"]>;
 
-export const toContact = ({ searchText, ...row }: ContactRow): Contact => ({
+export const toContact = ({ searchText, version, ...row }: ContactRow): Contact => ({
 	...row,
 	marketingOptIn: row.marketingOptIn === 1,
 	exemption: row.exemption === null ? null : JSON.parse(row.exemption),
@@ -47,13 +48,13 @@ async function saveContact(tx: Tx, input: NewContact): Promise<Contact> {
 		marketingOptIn: storeFlag(input.marketingOptIn ?? false),
 		exemption: input.exemption ? JSON.stringify(input.exemption) : null,
 		searchText: foldText([input.name, input.idNumber, input.email, input.phone].filter(Boolean).join(" ")),
+		version: await nextContactVersion(tx),
 	};
 	await tx.db
 		.insertInto("contacts")
 		.values(row)
 		.onConflict((conflict) => conflict.column("id").doUpdateSet(row))
 		.execute();
-	tx.announce("contacts");
 	return toContact(row);
 }
 

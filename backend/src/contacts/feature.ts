@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { readCursor, textKey, toPage } from "../db/paging";
 import { found } from "../http/errors";
 import type { Feature } from "../http/feature";
+import { readContactChanges } from "./changes";
 import { createContact, findContact, matchesContact, toContact, updateContact } from "./contacts";
 
 export const contacts: Feature = ({ context: { database }, handle }) => {
@@ -22,6 +23,7 @@ export const contacts: Feature = ({ context: { database }, handle }) => {
 			.execute();
 		return toPage(rows, query.limit, (row) => row.id, toContact);
 	});
+	handle(contactRoutes.changes, ({ query }) => readContactChanges(database.read, query.cursor));
 	handle(contactRoutes.get, async ({ params }) => found(await findContact(database.read, params.id)));
 	handle(contactRoutes.create, ({ body }) => database.write((tx) => createContact(tx, body)));
 	handle(contactRoutes.update, ({ params, body }) =>

@@ -1,6 +1,7 @@
 import type { NewContact } from "@pos/core/api/contacts";
 import { Refusal } from "@pos/core/refusal";
 import type { Tx } from "../db/database";
+import { nextContactVersion } from "./versions";
 
 export async function recordOptOuts(tx: Tx, contactIds: string[]): Promise<void> {
 	await tx.db
@@ -24,7 +25,7 @@ export async function liftOptOut(tx: Tx, contactId: string, changes: Partial<New
 export async function optOutAddress(tx: Tx, email: string): Promise<void> {
 	const cleared = await tx.db
 		.updateTable("contacts")
-		.set({ marketingOptIn: 0 })
+		.set({ marketingOptIn: 0, version: await nextContactVersion(tx) })
 		.where("email", "=", email)
 		.where("marketingOptIn", "=", 1)
 		.returning("id")
@@ -34,5 +35,4 @@ export async function optOutAddress(tx: Tx, email: string): Promise<void> {
 		tx,
 		cleared.map(({ id }) => id),
 	);
-	tx.announce("contacts");
 }

@@ -87,6 +87,16 @@ export const newContactSchema = contactChangesSchema
 	);
 export type NewContact = z.output<typeof newContactSchema>;
 
+const contactsChangedSchema = z.object({
+	items: z.array(contactSchema),
+	/** There was no cursor, or it is from before a restore: drop what was fetched earlier. */
+	fromStart: z.boolean(),
+	/** Keep it for the next call, also when there is no more. */
+	cursor: z.string(),
+	more: z.boolean(),
+});
+export type ContactChanges = z.output<typeof contactsChangedSchema>;
+
 export const contactRoutes = {
 	list: route({
 		method: "GET",
@@ -95,6 +105,14 @@ export const contactRoutes = {
 		access: "attend",
 		query: pageQuery.extend({ kind: z.enum(contactKinds).optional(), q: text(100, 0).optional() }),
 		reply: pageOf(contactSchema),
+	}),
+	changes: route({
+		method: "GET",
+		path: "/contacts/changes",
+		summary: "The contacts added or changed since a cursor, oldest change first",
+		access: "attend",
+		query: pageQuery.pick({ cursor: true }),
+		reply: contactsChangedSchema,
 	}),
 	get: route({
 		method: "GET",

@@ -8,6 +8,8 @@ interface SavedValues {
 	source: string;
 	/** When the stock was last known to be current, and how far the server's clock is ahead of the device's. */
 	lastContact: { asOf: number; clockOffset: number };
+	listedCustomers: { items: Contact[]; cursor: string | undefined };
+	/** Those saved on this device that the list may lack. */
 	customers: Contact[];
 	synonyms: string[][];
 }

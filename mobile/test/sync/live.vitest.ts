@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import Database from "better-sqlite3";
 import { afterAll, afterEach, beforeAll, expect, test, vi } from "vitest";
+import { epochSetting } from "../../../backend/src/catalog/changes";
 import { until } from "../../../backend/test/support/client";
 import { openShop } from "../../../backend/test/support/shop";
 import { CatalogLog } from "../../src/db/CatalogLog";
@@ -107,6 +108,40 @@ test("a slow call marks the stock stale until it answers, and a failed one keeps
 
 	await device.disconnect();
 	expect([device.status(), device.stockOf(product)]).toEqual(["offline", 4]);
+});
+
+test("a device fetches only the customers that changed, and all of them after a restore", async () => {
+	const kept = await shop.addContact({ name: "Zeta" });
+	await shop.addContact({ name: "Igual" });
+	const device = await newDevice();
+	const names = () => device.engine.customers.state.getState().all.map(({ name }) => name);
+	await device.engine.customers.refresh();
+	await device.disconnect();
+	await shop.owner.patch(`/contacts/${kept.id}`, { name: "Abeto" });
+	await shop.addContact({ name: "Proveedor", kind: "supplier" });
+	await device.restart();
+	await device.engine.catchUp();
+	expect(names()).toEqual(expect.arrayContaining(["Zeta", "Igual"]));
+
+	const fetched = [];
+	device.tamper = async (route, deliver) => {
+		const reply = await deliver();
+		if (route.path === "/contacts/changes") fetched.push(...reply.items.map(({ name }) => name));
+		return reply;
+	};
+	await device.reconnect();
+	await device.engine.customers.refresh();
+	expect(fetched).toEqual(["Abeto", "Proveedor"]);
+	expect(names()[0]).toBe("Abeto");
+	expect(names().filter((name) => ["Zeta", "Igual", "Proveedor"].includes(name))).toEqual(["Igual"]);
+
+	const { cursor } = await shop.owner.get("/contacts/changes");
+	const { database } = shop.context;
+	const epoch = await epochSetting.read(database.read);
+	await database.write((tx) => epochSetting.write(tx, "restored"));
+	const after = await shop.owner.get(`/contacts/changes?cursor=${cursor}`);
+	await database.write((tx) => epochSetting.write(tx, epoch));
+	expect([after.fromStart, after.items.some(({ id }) => id === kept.id)]).toEqual([true, true]);
 });
 
 test("announcements are gathered into one refresh, which brings new customers", async () => {

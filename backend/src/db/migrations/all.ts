@@ -11,6 +11,7 @@ import { expenses } from "./010-expenses";
 import { marketing } from "./011-marketing";
 import { stats } from "./012-stats";
 import { passkeys } from "./013-passkeys";
+import { contactVersions } from "./014-contact-versions";
 import type { Migration } from "./migration";
 
 export const migrations: Record<string, Migration> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, Migration> = {
 	"011-marketing": marketing,
 	"012-stats": stats,
 	"013-passkeys": passkeys,
+	"014-contact-versions": contactVersions,
 };

@@ -56,5 +56,7 @@ export interface BaseTables {
 		exemption: string | null;
 		/** The folded name, then the ID, email and phone: both the sort order and what a search reads. */
 		searchText: string;
+		/** Goes up with each change to any contact, in commit order. */
+		version: number;
 	};
 }

@@ -1,5 +1,4 @@
 import { type Contact, contactRoutes } from "@pos/core/api/contacts";
-import { MAX_PAGE_SIZE } from "@pos/core/api/fields";
 import { foldText } from "@pos/core/text";
 import { createStore } from "zustand/vanilla";
 import type { LocalDatabase } from "../../db/database";
@@ -27,12 +26,19 @@ export function searchCustomers(customers: readonly Contact[], q: string, limit:
 		.slice(0, limit);
 }
 
+const byName = (a: Contact, b: Contact): number => (searchTextOf(a) < searchTextOf(b) ? -1 : 1);
+
 /** The shop's customers, kept on the device so that an invoice can be made with no connection. */
 export class CustomerCache {
 	readonly state = createStore<{ all: Contact[] }>(() => ({ all: [] }));
 	private readonly db: LocalDatabase;
 	private readonly call: Call;
 	private readonly queued: () => Contact[];
+	/** As the server last listed them, and where its list ended. */
+	private listed = new Map<string, Contact>();
+	private cursor: string | undefined;
+	/** Saved on this device since then. */
+	private added: Contact[] = [];
 
 	/** `queued` gives the customers that the server does not have yet. */
 	constructor(db: LocalDatabase, call: Call, queued: () => Contact[]) {
@@ -42,34 +48,50 @@ export class CustomerCache {
 	}
 
 	async load(): Promise<void> {
-		this.state.setState({ all: (await readValue(this.db, "customers")) ?? [] });
+		const { items = [], cursor } = (await readValue(this.db, "listedCustomers")) ?? {};
+		this.listed = new Map(items.map((contact) => [contact.id, contact]));
+		this.cursor = cursor;
+		this.added = (await readValue(this.db, "customers")) ?? [];
+		this.publish();
 	}
 
-	/** Puts a new customer at hand before the server lists them. */
+	/** Puts a new or changed customer at hand before the server lists them. */
 	add(contact: Contact): void {
 		if (contact.kind !== "customer") return;
-		this.keep([contact, ...this.state.getState().all.filter((each) => each.id !== contact.id)]);
+		this.keepAdded([contact, ...this.added.filter((each) => each.id !== contact.id)]);
+		this.publish();
 	}
 
+	/** Fetches what changed since the last time. */
 	readonly refresh = coalesce(async (): Promise<void> => {
-		const before = new Set(this.state.getState().all);
-		const queuedBefore = this.queued();
-		const listed: Contact[] = [];
-		let cursor: string | undefined;
-		do {
-			const page = await this.call(contactRoutes.list, {
-				query: { kind: "customer", limit: MAX_PAGE_SIZE, cursor },
-			});
-			listed.push(...page.items);
-			cursor = page.nextCursor ?? undefined;
-		} while (cursor);
-		const addedMeanwhile = this.state.getState().all.filter((contact) => !before.has(contact));
-		const byId = new Map([...addedMeanwhile, ...queuedBefore, ...listed].map((each) => [each.id, each]));
-		this.keep([...byId.values()]);
+		const queued = new Set(this.queued().map(({ id }) => id));
+		// By the end of this run the server has listed these, or it has refused them.
+		const settled = new Set(this.added.filter(({ id }) => !queued.has(id)));
+		const listed = new Map(this.listed);
+		let { cursor } = this;
+		for (let more = true; more; ) {
+			const page = await this.call(contactRoutes.changes, { query: { cursor } });
+			if (page.fromStart) listed.clear();
+			for (const contact of page.items) if (contact.kind === "customer") listed.set(contact.id, contact);
+			({ cursor, more } = page);
+		}
+		if (cursor === this.cursor && settled.size === 0) return;
+		const items = [...listed.values()].sort(byName);
+		this.listed = new Map(items.map((contact) => [contact.id, contact]));
+		this.cursor = cursor;
+		void saveValue(this.db, "listedCustomers", { items, cursor });
+		if (settled.size > 0) this.keepAdded(this.added.filter((contact) => !settled.has(contact)));
+		this.publish();
 	});
 
-	private keep(all: Contact[]): void {
-		this.state.setState({ all });
-		void saveValue(this.db, "customers", all);
+	private keepAdded(added: Contact[]): void {
+		this.added = added;
+		void saveValue(this.db, "customers", added);
+	}
+
+	private publish(): void {
+		const added = new Set(this.added.map(({ id }) => id));
+		const others = [...this.listed.values()].filter(({ id }) => !added.has(id));
+		this.state.setState({ all: [...this.added, ...others] });
 	}
 }
