@@ -1,41 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { Jimp } from "jimp";
 import { readPdf } from "../backend/test/support/pdf";
+import { watchPrints } from "./support/prints";
 import { button, expect, expectAccessible, field, shown, test } from "./support/test";
 
 const NAME = 'Broca 1/4" Negro & Rojo <nueva>';
 
 const logo = () => new Jimp({ width: 120, height: 40, color: 0x862c2cff }).getBuffer("image/png");
-
-/** Chromium has no print dialog when it is driven, but tells the page that is printed. */
-async function watchPrints(page) {
-	const prints = [];
-	await page.exposeFunction("reportPrint", (print) => prints.push(print));
-	await page.addInitScript(() =>
-		document.addEventListener(
-			"load",
-			({ target }) => {
-				if (!(target instanceof HTMLIFrameElement)) return;
-				const { body, images } = target.contentDocument;
-				target.contentWindow.addEventListener("beforeprint", () =>
-					reportPrint({
-						text: body.textContent,
-						millimetres: Math.round((Number.parseFloat(getComputedStyle(body).width) * 25.4) / 96),
-						isSheet: !!body.querySelector("table"),
-						logos: [...images].filter((image) => image.naturalWidth > 0).length,
-					}),
-				);
-			},
-			true,
-		),
-	);
-	return async (press) => {
-		const before = prints.length;
-		await press.click();
-		await expect.poll(() => prints.length).toBe(before + 1);
-		return prints.at(-1);
-	};
-}
 
 test("a template shows as it is typed, and a printer that uses it prints with no connection @both", async ({
 	shop,

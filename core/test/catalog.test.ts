@@ -139,6 +139,25 @@ test("the same products give the same answers, whatever way they came to be ther
 	);
 });
 
+test("names left for later change no answer", () => {
+	const top = fc.record({ q: fc.constant(""), limit: fc.integer({ min: 1, max: 60 }) });
+	const step = fc.tuple(batch, fc.nat(60), fc.oneof(top, top, search));
+	fc.assert(
+		fc.property(fc.array(step, { minLength: 2, maxLength: 6 }), (steps) => {
+			const [eager, lazy] = [new Catalog(), new Catalog()];
+			for (const [[items, removedIds], count, asked] of steps) {
+				eager.apply(items, removedIds);
+				lazy.apply(items, removedIds, { namesLater: true });
+				lazy.readNames(count);
+				expect(lazy.search(asked)).toEqual(eager.search(asked));
+			}
+			while (lazy.readNames(7));
+			expect(ids(lazy, { q: "", limit: 1000 })).toEqual(ids(eager, { q: "", limit: 1000 }));
+		}),
+		{ seed: 4, numRuns: 40 },
+	);
+});
+
 test("a name with any text in it matches itself in full, and can be removed", () => {
 	const sizeLike = fc.string({ unit: fc.constantFrom(...'12/.,-x"½ ma'), maxLength: 30 });
 	fc.assert(

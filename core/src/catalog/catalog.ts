@@ -1,9 +1,9 @@
 import type { CatalogItem, Pack, SearchMode } from "../api/products";
-import { TextIndex } from "../search/text-index";
 import { type Thesaurus, thesaurusOf } from "../search/thesaurus";
 import { foldText } from "../text";
 import { barcodeForms, CodeIndex } from "./code-index";
 import { barcodeKey, barcodesOf } from "./codes";
+import { NameIndex } from "./name-index";
 import { isBelowMinimum, stockLevel } from "./stock-level";
 
 export interface CatalogSearch<Item> {
@@ -16,10 +16,11 @@ export interface CatalogSearch<Item> {
 	filter?: (item: Item) => boolean;
 }
 
-class Contents<Item> {
+class Contents<Item extends CatalogItem> {
 	readonly items = new Map<string, Item>();
-	readonly activeNames = new TextIndex<Item>();
-	readonly archivedNames = new TextIndex<Item>();
+	private readonly isCurrent = (item: Item): boolean => this.items.get(item.id) === item;
+	readonly activeNames = new NameIndex(this.isCurrent);
+	readonly archivedNames = new NameIndex(this.isCurrent);
 	readonly codes = new CodeIndex();
 	readonly barcodes = new CodeIndex();
 	readonly categorySizes = new Map<string, number>();
@@ -43,10 +44,18 @@ export class Catalog<Item extends CatalogItem = CatalogItem> {
 		return this.contents.items.values();
 	}
 
-	/** Adds or replaces `items`, then removes. To change a product, pass a new object: never edit one in place. */
-	apply(items: readonly Item[], removedIds: readonly string[] = []): void {
-		for (const item of items) this.replace(item.id, item);
-		for (const id of removedIds) this.replace(id, undefined);
+	/**
+	 * Adds or replaces `items`, then removes. To change a product, pass a new object: never edit one in place.
+	 * With `namesLater`, new products' names are indexed by `readNames`, or by the first search that needs them.
+	 */
+	apply(items: readonly Item[], removedIds: readonly string[] = [], { namesLater = false } = {}): void {
+		for (const item of items) this.replace(item.id, item, namesLater);
+		for (const id of removedIds) this.replace(id, undefined, false);
+	}
+
+	/** Indexes about `count` of the names left for later. False when none are left. */
+	readNames(count: number): boolean {
+		return this.contents.activeNames.readSome(count) || this.contents.archivedNames.readSome(count);
 	}
 
 	/** Forgets the products and keeps the synonyms. */
@@ -103,7 +112,7 @@ export class Catalog<Item extends CatalogItem = CatalogItem> {
 		return { ...this.contents.counts };
 	}
 
-	private names(archived: boolean): TextIndex<Item> {
+	private names(archived: boolean): NameIndex<Item> {
 		return archived ? this.contents.archivedNames : this.contents.activeNames;
 	}
 
@@ -114,7 +123,7 @@ export class Catalog<Item extends CatalogItem = CatalogItem> {
 		return [...byBarcode, ...byCode].map((id) => this.get(id) as Item);
 	}
 
-	private replace(id: string, after: Item | undefined): void {
+	private replace(id: string, after: Item | undefined, namesLater: boolean): void {
 		const { items, codes, barcodes } = this.contents;
 		const before = items.get(id);
 		codes.replace(id, before ? [before.internalCode] : [], after ? [after.internalCode] : []);
@@ -126,7 +135,8 @@ export class Catalog<Item extends CatalogItem = CatalogItem> {
 			return;
 		}
 		items.set(id, after);
-		this.names(after.archived).set(id, after.name, after);
+		if (namesLater && !before) this.names(after.archived).setLater(after);
+		else this.names(after.archived).set(after);
 		this.tally(after, 1);
 	}
 

@@ -18,7 +18,14 @@ export function persisted<State extends z.output<Schema>, Schema extends z.ZodOb
 		name,
 		storage: createJSONStorage(() => ({
 			getItem: (key) => storage.getString(key) ?? null,
-			setItem: (key, value) => storage.set(key, value),
+			// On a full disk the value lives on in memory. Thrown, the failure would cut short whatever changed it.
+			setItem: (key, value) => {
+				try {
+					storage.set(key, value);
+				} catch (error) {
+					console.warn(error);
+				}
+			},
 			removeItem: (key) => storage.remove(key),
 		})),
 		partialize: (state) => Object.fromEntries(keys.map((key) => [key, state[key]])),

@@ -1,6 +1,6 @@
 import type { Document, DocumentWarning } from "@pos/core/api/documents";
 import { create } from "zustand";
-import { useCart } from "./cart";
+import { startCart, useCart } from "./cart";
 
 export type TillDialog =
 	| { kind: "checkout" | "customer" | "parked" }
@@ -25,9 +25,11 @@ interface TillState {
 	/** Charging was tried, so what stops it is shown. */
 	blocked: boolean;
 	finished: FinishedSale | null;
+	/** An unknown code for which the cashier left to create a product. */
+	newCode: string | null;
 }
 
-const idle: TillState = { dialog: null, openLine: null, blocked: false, finished: null };
+const idle: TillState = { dialog: null, openLine: null, blocked: false, finished: null, newCode: null };
 
 /** What the Sale screen is showing. */
 export const useTill = create<TillState>(() => idle);
@@ -39,5 +41,10 @@ useCart.subscribe(({ cart }, before) => {
 export const showDialog = (dialog: TillDialog): void => useTill.setState({ dialog });
 
 export const closeDialog = (): void => useTill.setState({ dialog: null });
+
+export function finishSale(finished: FinishedSale): void {
+	startCart();
+	useTill.setState({ finished });
+}
 
 export const dismissFinished = (): void => useTill.setState({ finished: null });

@@ -1,5 +1,6 @@
 import { colors, fontSizes, MIN_TOUCH_SIZE, radii, screenWidths, space, tones } from "@pos/core/tokens";
 import { StyleSheet } from "react-native-unistyles";
+import { keepStyleRules } from "@/devices/styleRules";
 import { fonts } from "./fonts";
 
 const theme = {
@@ -26,3 +27,4 @@ StyleSheet.configure({
 	breakpoints: screenWidths,
 	settings: { initialTheme: "light", CSSVars: false },
 });
+keepStyleRules();

@@ -1,10 +1,11 @@
 import { type SearchMode, searchModes } from "@pos/core/api/products";
-import type { ReactNode, Ref } from "react";
+import { memo, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextInput, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ScanButton } from "@/components/scan/ScanDialog";
 import { Row, SearchField, Segmented } from "@/components/ui";
+import { useLasting } from "@/lib/useLasting";
 
 export interface ProductSearch {
 	q: string;
@@ -23,6 +24,23 @@ interface ProductSearchBarProps {
 	ref?: Ref<TextInput>;
 }
 
+const Modes = memo(function Modes(props: {
+	mode: SearchMode;
+	onMode: (mode: SearchMode) => void;
+}): ReactNode {
+	const { t } = useTranslation("sale");
+	return (
+		<View style={styles.modes}>
+			<Segmented
+				label={t("search.by")}
+				onChange={props.onMode}
+				options={searchModes.map((mode) => ({ value: mode, label: t(`search.modes.${mode}`) }))}
+				value={props.mode}
+			/>
+		</View>
+	);
+});
+
 /** The search field with its camera button, and the three modes: beside it where there is room, else below. */
 export function ProductSearchBar({
 	value,
@@ -34,6 +52,7 @@ export function ProductSearchBar({
 	const { t } = useTranslation("sale");
 	const searchForCode = (q: string): void =>
 		onChange({ q, mode: value.mode === "code" ? "name" : value.mode });
+	const onMode = useLasting((mode: SearchMode) => onChange({ ...value, mode }));
 	return (
 		<Row wrap>
 			<View style={styles.field}>
@@ -49,14 +68,7 @@ export function ProductSearchBar({
 					value={value.q}
 				/>
 			</View>
-			<View style={styles.modes}>
-				<Segmented
-					label={t("search.by")}
-					onChange={(mode) => onChange({ ...value, mode })}
-					options={searchModes.map((mode) => ({ value: mode, label: t(`search.modes.${mode}`) }))}
-					value={value.mode}
-				/>
-			</View>
+			<Modes mode={value.mode} onMode={onMode} />
 		</Row>
 	);
 }

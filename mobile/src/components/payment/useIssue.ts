@@ -8,14 +8,9 @@ import { isRefusal } from "@/lib/errors";
 import { catchUp } from "@/services/sync/catalog";
 import { engine } from "@/services/sync/engine";
 import { submitDocument } from "@/services/sync/queue";
-import { currentCart, startCart, useCart } from "@/store/cart";
+import { currentCart, useCart } from "@/store/cart";
 import { useUser } from "@/store/session";
-import { type FinishedSale, useTill } from "@/store/till";
-
-export function finishSale(finished: FinishedSale): void {
-	startCart();
-	useTill.setState({ finished });
-}
+import { type FinishedSale, finishSale } from "@/store/till";
 
 /** What the server would say of the sale, for when it does not answer. */
 const expectedWarnings = ({ shortages, priced, facts }: Sale): FinishedSale["warnings"] => [

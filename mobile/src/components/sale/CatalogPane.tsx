@@ -6,7 +6,7 @@ import { SyncPill } from "@/components/sync/SyncPill";
 import { Row, Stack, useWide } from "@/components/ui";
 import { isDesktop } from "@/devices/enterKey";
 import { useDebounced } from "@/lib/useDebounced";
-import { findScanned, useCatalogSearch, useCategories } from "@/services/sync/catalog";
+import { bestMatch, findScanned, useCategories } from "@/services/sync/catalog";
 import { CatalogResults } from "./CatalogResults";
 import { addProduct, addScanned } from "./tillActions";
 
@@ -40,7 +40,6 @@ export const CatalogPane = memo(function CatalogPane({ onEnter }: { onEnter: () 
 	const [search, setSearch] = useState(emptySearch);
 	const [category, setCategory] = useState<string | null>(null);
 	const query = useMemo(() => ({ ...search, category }), [search, category]);
-	const [best] = useCatalogSearch({ ...query, limit: 1 }).items;
 	// A scanner types faster than results can be drawn, so keys that are waiting go first. `useDeferredValue` would
 	// interrupt FlashList while it renders, which it does not survive.
 	const shownQuery = useDebounced(query, 0);
@@ -50,8 +49,11 @@ export const CatalogPane = memo(function CatalogPane({ onEnter }: { onEnter: () 
 		if (code === "") onEnter();
 		// Part of a barcode could be any product's, so a barcode must match whole.
 		else if (findScanned(code) || BARCODE.test(code)) addScanned(code);
-		else if (best) addProduct(best);
-		else return;
+		else {
+			const best = bestMatch(query);
+			if (!best) return;
+			addProduct(best);
+		}
 		setSearch({ ...search, q: "" });
 	}
 

@@ -1,10 +1,11 @@
 import type { CatalogItem } from "@pos/core/api/products";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { shelfPriceOf, whereaboutsOf } from "@/components/catalog/productFacts";
 import { StockBadge } from "@/components/catalog/StockBadge";
-import { Badge, Card, Row, Stack, Text } from "@/components/ui";
+import { Badge, Text, Touchable } from "@/components/ui";
 import { useCart } from "@/store/cart";
 import { useCompany } from "@/store/session";
 import { addProduct } from "./tillActions";
@@ -13,30 +14,48 @@ export const ProductCard = memo(function ProductCard({ item }: { item: CatalogIt
 	const { t } = useTranslation("sale");
 	const { currency } = useCompany();
 	const inCart = useCart(({ cart }) => cart.lines.some((line) => line.productId === item.id));
+	// Each key press draws a screenful of these, so the card has no element that it can do without.
 	return (
-		<Card
-			justify="between"
+		<Touchable
 			onPress={() => addProduct(item)}
-			style={styles.card}
-			surface={inCart ? "selected" : "card"}
+			style={[styles.card, inCart && styles.inCart]}
 			testID="product"
 		>
-			<Stack gap="xxs">
-				<Text numberOfLines={3} variant="subheading">
-					{item.name}
-				</Text>
-				<Text color="muted" numberOfLines={1} variant="caption">
-					{whereaboutsOf(item)}
-				</Text>
-			</Stack>
-			<Row gap="xxs" justify="between" wrap>
+			<Text numberOfLines={3} variant="subheading">
+				{item.name}
+			</Text>
+			<Text color="muted" numberOfLines={1} variant="caption">
+				{whereaboutsOf(item)}
+			</Text>
+			<View style={styles.foot}>
 				<Text color="brand" variant="subheading">
 					{shelfPriceOf(item, currency)}
 				</Text>
 				{item.cabys ? <StockBadge item={item} /> : <Badge label={t("product.noCabys")} tone="warning" />}
-			</Row>
-		</Card>
+			</View>
+		</Touchable>
 	);
 });
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, minHeight: 132 } });
+const styles = StyleSheet.create((theme) => ({
+	card: {
+		flexGrow: 1,
+		minHeight: 132,
+		gap: theme.space.xxs,
+		padding: theme.space.md,
+		borderWidth: 1,
+		borderRadius: theme.radii.card,
+		borderColor: theme.colors.border,
+		backgroundColor: theme.colors.card,
+	},
+	inCart: { borderColor: theme.colors.brand },
+	foot: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		gap: theme.space.xxs,
+		marginTop: "auto",
+		paddingTop: theme.space.xxs,
+	},
+}));

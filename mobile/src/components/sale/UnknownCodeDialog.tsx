@@ -19,7 +19,7 @@ export function UnknownCodeDialog({ code }: { code: string }): ReactNode {
 	useEnterKey(closeDialog, 1);
 
 	function create(): void {
-		closeDialog();
+		useTill.setState({ dialog: null, newCode: code });
 		navigation.navigate("ProductForm", { barcode: code });
 	}
 

@@ -3,6 +3,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
+import { recoverInterruptedSale } from "@/components/sale/interruptedSale";
 import { EmptyState, Screen, Spinner, Stack } from "@/components/ui";
 import { KeyboardScanner } from "@/devices/keyboardScanner";
 import { watchNetwork } from "@/devices/network";
@@ -31,7 +32,10 @@ export function SyncProvider({ children }: PropsWithChildren): ReactNode {
 
 	useEffect(() => {
 		if (claim !== "ours") return;
-		engine.start({ shopId, env, userId, role }).then(() => setOpened(true), setOpened);
+		engine.start({ shopId, env, userId, role }).then(() => {
+			void recoverInterruptedSale();
+			setOpened(true);
+		}, setOpened);
 		return () => engine.stop();
 	}, [claim, shopId, env, userId, role]);
 	useEffect(followTheDevice, []);

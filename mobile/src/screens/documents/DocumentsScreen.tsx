@@ -149,6 +149,7 @@ export function DocumentsScreen({ route, navigation }: ScreenProps<"Documents">)
 					<DocumentRow document={row} onPress={() => open(row.id)} selected={isSelected(row)} />
 				)}
 				table={roomForTable ? { columns, isSelected, onPress: (row) => open(row.id) } : undefined}
+				toTopOn={search}
 			/>
 			{exporting && <ExportDialog onClose={() => setExporting(false)} />}
 		</Screen>

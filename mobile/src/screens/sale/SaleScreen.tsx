@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useLayoutEffect, useRef } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { Order } from "@/components/order/Order";
@@ -12,9 +12,9 @@ import { useEnterKey } from "@/components/sale/useEnterKey";
 import { useSale } from "@/components/sale/useSale";
 import { useTillScanner } from "@/components/sale/useTillScanner";
 import { Row, Screen, SidePanel, Text, useWide } from "@/components/ui";
+import { useLasting } from "@/lib/useLasting";
 import type { ScreenProps } from "@/navigation/types";
 import { dismissFinished, useTill } from "@/store/till";
-import { useInterruptedSale } from "./useInterruptedSale";
 import { useSaleParams } from "./useSaleParams";
 
 export function SaleScreen(props: ScreenProps<"Sale">): ReactNode {
@@ -31,16 +31,9 @@ export function SaleScreen(props: ScreenProps<"Sale">): ReactNode {
 		else if (!charge(sale)) showOrder();
 	}
 	useSaleParams(props, showOrder);
-	useInterruptedSale();
 	useTillScanner();
 	useEnterKey(advance, 0);
-
-	// The catalogue gets one lasting function, so that a change to the cart does not draw it again.
-	const latestAdvance = useRef(advance);
-	useLayoutEffect(() => {
-		latestAdvance.current = advance;
-	});
-	const onEnter = useCallback(() => latestAdvance.current(), []);
+	const onEnter = useLasting(advance);
 
 	const success = finished && <SuccessView key={finished.document.id} sale={finished} />;
 	const panel = wide && (

@@ -6,6 +6,7 @@ import { shallow } from "zustand/vanilla/shallow";
 import { CatalogLog, type CatalogPosition, type LoggedChanges } from "../../db/CatalogLog";
 import type { LocalDatabase } from "../../db/database";
 import { byProduct, type EffectsByProduct, quantitiesAfter, type StockEffect } from "./pendingStock";
+import type { Cancel, Clock } from "./ports";
 
 export interface ReplicaState {
 	/** Goes up whenever `shown` changes. */
@@ -17,6 +18,8 @@ export interface ReplicaState {
 }
 
 const START: CatalogPosition = { epoch: "", version: 0 };
+/** About 5 ms of work, so that a key press never waits for long. */
+const NAMES_AT_A_TIME = 500;
 
 /** The device's copy of the catalogue, which moves only from one whole version to a later one. */
 export class CatalogReplica {
@@ -27,8 +30,11 @@ export class CatalogReplica {
 	private readonly log: CatalogLog;
 	private readonly serverItems = new Map<string, CatalogItem>();
 	private pending: EffectsByProduct = new Map();
+	private readonly clock: Clock;
+	private cancelReading: Cancel | undefined;
 
-	constructor(db: LocalDatabase) {
+	constructor(db: LocalDatabase, clock: Clock) {
+		this.clock = clock;
 		this.log = new CatalogLog(db);
 	}
 
@@ -44,6 +50,7 @@ export class CatalogReplica {
 	async load(): Promise<void> {
 		await this.log.replay((changes) => this.take(changes));
 		this.publish({ loaded: true });
+		this.readNamesSoon();
 	}
 
 	/** Takes changes from the stream or a fetch, in any order and any number of times. True if nothing is missing. */
@@ -54,6 +61,7 @@ export class CatalogReplica {
 			this.take(changes);
 			void this.log.append(changes);
 			this.publish({});
+			this.readNamesSoon();
 		}
 		return !changes.more;
 	}
@@ -102,7 +110,16 @@ export class CatalogReplica {
 		this.position = { epoch, version };
 		for (const item of items) this.serverItems.set(item.id, item);
 		for (const id of removedIds) this.serverItems.delete(id);
-		this.shown.apply(items.map(this.withPending), removedIds);
+		this.shown.apply(items.map(this.withPending), removedIds, { namesLater: true });
+	}
+
+	/** Scanning and the list need no index of names, so the till opens first and builds it in the gaps. */
+	private readNamesSoon(): void {
+		this.cancelReading?.();
+		this.cancelReading = this.clock.after(
+			0,
+			() => this.shown.readNames(NAMES_AT_A_TIME) && this.readNamesSoon(),
+		);
 	}
 
 	private readonly withPending = (item: CatalogItem): CatalogItem => {

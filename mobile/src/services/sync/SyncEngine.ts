@@ -52,7 +52,7 @@ export class SyncEngine {
 		const { db, transport, clock } = parts;
 		this.parts = parts;
 		this.link = new Link(db, transport, clock);
-		this.replica = new CatalogReplica(db);
+		this.replica = new CatalogReplica(db, clock);
 		this.outbox = new Outbox({ db, clock, link: this.link, replica: this.replica, catchUp: this.catchUp });
 		this.customers = new CustomerCache(db, this.link.call, () => this.queuedCustomers());
 		this.rates = new RateCache(db, this.link);

@@ -71,6 +71,10 @@ export function useCatalogSearch(query: CatalogQuery): CatalogResults {
 	return { items, key, more, loadMore, loading: useCatalogLoading() && items.length === 0 };
 }
 
+export const bestMatch = ({ q, mode, category }: CatalogQuery): CatalogItem | undefined =>
+	replica.shown.search({ q, mode, filter: itemFilter({ category: category ?? undefined }), limit: 1 })
+		.items[0];
+
 export const getCatalogItem = (id: string): CatalogItem | undefined => replica.shown.get(id);
 
 export const useCatalogItem = (id: string | null | undefined): CatalogItem | undefined =>

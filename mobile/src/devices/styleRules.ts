@@ -1,0 +1,2 @@
+/** On a phone, styles are no shared sheet. */
+export function keepStyleRules(): void {}
