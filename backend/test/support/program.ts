@@ -40,6 +40,7 @@ export async function startProgram(variables: Variables, args: string[] = []) {
 	});
 	return {
 		url,
+		pid: run.child.pid,
 		output: () => run.output,
 		async stop(signal: NodeJS.Signals = "SIGTERM") {
 			run.child.kill(signal);
