@@ -69,7 +69,11 @@ export function toRow(product: ProductDefinition, version: number): Insertable<T
 	};
 }
 
-export const withoutCost = ({ cost, ...item }: StoredProduct): CatalogItem => item;
+/** For a JSON reply, which leaves out what is undefined. A whole copy is many times quicker than a partial one. */
+export const withoutCost = (product: StoredProduct): CatalogItem & { cost: undefined } => ({
+	...product,
+	cost: undefined,
+});
 
 /** The products as the database has them now, by id. Unknown ids are left out. */
 export async function loadProducts(db: Db, ids: readonly string[]): Promise<Map<string, StoredProduct>> {
