@@ -81,8 +81,9 @@ async function checkInstalled(folder: string): Promise<void> {
 	try {
 		await until("the server is running", async () => output.includes("/app/"));
 		const url = String(/http:\S+(?=\/app\/)/.exec(output));
-		await checkPages(url);
 		await checkTicket(url, () => output.trim().slice(-6));
+		// The public page is on only once there is a company.
+		await checkPages(url);
 	} finally {
 		server.kill();
 		await ended;
