@@ -1,3 +1,4 @@
+import { setTimeout as delay } from "node:timers/promises";
 import type { Document, DocumentStatus } from "@pos/core/api/documents";
 import { Refusal } from "@pos/core/refusal";
 import { sql } from "kysely";
@@ -22,12 +23,25 @@ const isSettled = (status: DocumentStatus): boolean => status === "accepted" || 
 export const scheduleDelivery = (tx: Tx, documentId: string): Promise<void> =>
 	enqueue(tx, deliveryJob, { documentId, stage: FIRST_STAGE }, { key: documentId });
 
-/** Brings the next try forward. The job sends the same bytes, and asks first if they may have arrived. */
-export async function resendDocument(tx: Tx, id: string): Promise<Document> {
-	const document = found(await findDocument(tx.db, id));
-	if (document.type === "quote") throw new Refusal("quote_has_no_xml");
-	if (!isSettled(document.status)) await scheduleDelivery(tx, id);
-	return document;
+const VERDICT_WAIT_MS = 2000;
+const POLL_MS = 50;
+
+/**
+ * Brings the next try forward, and gives a quick verdict time to be in the reply. The job sends the same bytes, and
+ * asks first if they may have arrived.
+ */
+export async function resendDocument({ database }: Context, id: string): Promise<Document> {
+	await database.write(async (tx) => {
+		const { type, status } = found(await findDocument(tx.db, id));
+		if (type === "quote") throw new Refusal("quote_has_no_xml");
+		if (!isSettled(status)) await scheduleDelivery(tx, id);
+	});
+	const patience = AbortSignal.timeout(VERDICT_WAIT_MS);
+	for (;;) {
+		const document = found(await findDocument(database.read, id));
+		if (isSettled(document.status) || patience.aborted) return document;
+		await delay(POLL_MS);
+	}
 }
 
 async function saveStep(

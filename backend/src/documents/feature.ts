@@ -50,7 +50,7 @@ export const documents: Feature = ({ context, handle }) => {
 		filename: `${documentText.exportName(month)}.zip`,
 	}));
 
-	handle(documentRoutes.resend, ({ params }) => database.write((tx) => resendDocument(tx, params.id)));
+	handle(documentRoutes.resend, ({ params }) => resendDocument(context, params.id));
 	handle(documentRoutes.giveUp, ({ params }) => giveUpDocument(context, params.id));
 	handle(documentRoutes.email, async ({ params, body }) => {
 		await database.write((tx) => requestMail(tx, params.id, body.to, body.requestId));
