@@ -2,14 +2,14 @@ import { shopName } from "@pos/core/api/company";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { findFocusedRoute } from "@react-navigation/native";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Hammer from "lucide-react-native/icons/hammer";
 import LogOut from "lucide-react-native/icons/log-out";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { ShopMark } from "@/components/company/ShopMark";
 import { useSignOut } from "@/components/sync/useSignOut";
-import { Icon, Text, useWide } from "@/components/ui";
+import { Text, useWide } from "@/components/ui";
 import { useInquiryBadge } from "@/screens/inquiries/useInquiryBadge";
 import { useCompany } from "@/store/session";
 import { TabItem } from "./TabItem";
@@ -56,7 +56,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 		<View role="navigation" style={styles.rail}>
 			<ScrollView contentContainerStyle={styles.railContent} showsVerticalScrollIndicator={false}>
 				<View style={styles.brand}>
-					<Icon color="brand" shape={Hammer} size={30} />
+					<ShopMark />
 					<Text align="center" color="brand" numberOfLines={2} variant="caption" weight="semibold">
 						{shopName(company)}
 					</Text>

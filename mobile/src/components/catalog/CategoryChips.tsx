@@ -10,16 +10,21 @@ interface CategoryChipsProps {
 	/** Null for all. */
 	value: string | null;
 	onChange: (category: string | null) => void;
+	/** For a screen where another row of chips already says "all". */
+	allLabel?: string;
 }
 
 /** Draws nothing in a shop with no categories. */
-export const CategoryChips = memo(function CategoryChips(choice: CategoryChipsProps): ReactNode {
+export const CategoryChips = memo(function CategoryChips({
+	allLabel,
+	...choice
+}: CategoryChipsProps): ReactNode {
 	const { t } = useTranslation(["sale", "common"]);
 	const categories = useCategories();
 	if (categories.length === 0 && choice.value === null) return null;
 	const label = t("search.category");
 	const options = [
-		{ value: null, label: t("common:all") },
+		{ value: null, label: allLabel ?? t("common:all") },
 		...categories.map((category) => ({ value: category, label: category })),
 	];
 	return categories.length > MOST_CHIPS ? (

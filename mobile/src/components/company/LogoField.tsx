@@ -8,7 +8,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Button, Field, Icon, Row } from "@/components/ui";
 import { files } from "@/devices/files";
 import { toBase64 } from "@/lib/base64";
-import { serverAddress } from "@/store/settings";
+import { logoAddress } from "./logoAddress";
 
 /** A newly picked picture, null for a removed one, or undefined while the saved one stands. */
 export type LogoChange = Uint8Array | null | undefined;
@@ -26,9 +26,7 @@ export function LogoField({ savedId, change, error, onChange, onError }: LogoFie
 	const uri = useMemo(() => {
 		// Image decoders go by the bytes, so a JPEG shows under this label too.
 		if (change) return `data:image/png;base64,${toBase64(change)}`;
-		return change === undefined && savedId
-			? `${serverAddress()}${companyRoutes.logo.path}?v=${savedId}`
-			: null;
+		return change === undefined && savedId ? logoAddress(savedId) : null;
 	}, [change, savedId]);
 
 	const pick = (): Promise<void> =>

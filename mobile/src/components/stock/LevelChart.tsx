@@ -1,5 +1,7 @@
 import type { StockOutlook } from "@pos/core/api/stock";
+import { formatDay } from "@pos/core/calendar";
 import { formatQuantity } from "@pos/core/format";
+import { DAY_MS, shopDay } from "@pos/core/time";
 import { colors } from "@pos/core/tokens";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -33,7 +35,7 @@ export function LevelChart({
 	const y = (stock: number): number =>
 		STROKE + ((top - stock) / (top - bottom)) * (CHART_HEIGHT - 2 * STROKE);
 	const steps = `M0 ${y(first.stock)}${levels.map(({ at, stock }) => `H${x(at)}V${y(stock)}`).join("")}H${width}`;
-	const since = recentMoment(first.at);
+	const since = last.at - first.at < DAY_MS ? recentMoment(first.at) : formatDay(shopDay(first.at));
 
 	return (
 		<Stack gap="xxs">

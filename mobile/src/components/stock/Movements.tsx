@@ -93,5 +93,5 @@ export function Movements({ query }: { query: PagedQuery<StockMovement> }): Reac
 
 const styles = StyleSheet.create((theme) => ({
 	row: { flexDirection: "row", alignItems: "center", gap: theme.space.xs, minHeight: theme.sizes.touch },
-	balance: { minWidth: 36 },
+	balance: { minWidth: 48 },
 }));

@@ -3,7 +3,7 @@ import Inbox from "lucide-react-native/icons/inbox";
 import Upload from "lucide-react-native/icons/upload";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Chips, type Column, ListRow, QueryList, Screen, TitleCell } from "@/components/ui";
+import { Chips, type Column, ListRow, QueryList, Screen, TitleCell } from "@/components/ui";
 import { useRoutePages } from "@/lib/routeHooks";
 import { dayOf, formatBilled, invoiceName, StandingBadge } from "./labels";
 import { useXmlUpload } from "./useXmlUpload";
@@ -29,9 +29,7 @@ export function InvoiceList({ onOpen }: { onOpen: (invoice: SupplierInvoiceSumma
 	];
 	return (
 		<Screen
-			actions={
-				<Button icon={Upload} label={t("upload.button")} loading={upload.busy} onPress={upload.pick} />
-			}
+			mainAction={{ icon: Upload, label: t("upload.button"), loading: upload.busy, onPress: upload.pick }}
 			scroll={false}
 			title={t("common:screens.SupplierInvoices")}
 		>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useWide } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -63,6 +64,7 @@ export function Segmented<Value>(props: ChoiceProps<Value>): ReactNode {
 
 /** A row of filters, which scrolls sideways unless it wraps. */
 export function Chips<Value>({ wrap, ...props }: ChoiceProps<Value> & { wrap?: boolean }): ReactNode {
+	const wide = useWide();
 	const chips = (
 		<View aria-label={props.label} role="radiogroup" style={styles.chips(!!wrap)}>
 			<Radios {...props} chip />
@@ -71,7 +73,13 @@ export function Chips<Value>({ wrap, ...props }: ChoiceProps<Value> & { wrap?: b
 	if (wrap) return chips;
 	return (
 		<View style={styles.scroller}>
-			<ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+			{/* A mouse cannot swipe, so a wide screen keeps the bar. */}
+			<ScrollView
+				horizontal
+				keyboardShouldPersistTaps="handled"
+				showsHorizontalScrollIndicator={wide}
+				style={styles.track}
+			>
 				{chips}
 			</ScrollView>
 		</View>
@@ -97,6 +105,7 @@ const styles = StyleSheet.create((theme) => ({
 		backgroundColor: chosen ? theme.colors.brandTint : theme.colors.card,
 	}),
 	scroller: { maxWidth: "100%", minWidth: 0, minHeight: theme.sizes.touch, flexShrink: 1 },
+	track: { _web: { scrollbarWidth: "thin" } },
 	chips: (wrap: boolean) => ({
 		flexDirection: "row",
 		flexWrap: wrap ? "wrap" : "nowrap",

@@ -41,7 +41,7 @@ export function ListRow({
 					{title}
 				</Text>
 				{!!subtitle && (
-					<Text color="muted" numberOfLines={2} variant="caption">
+					<Text color="muted" numberOfLines={3} variant="caption">
 						{subtitle}
 					</Text>
 				)}

@@ -5,14 +5,14 @@ import {
 	usePreventRemove,
 } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { type PropsWithChildren, type ReactNode, use, useEffect } from "react";
+import { type ComponentProps, type PropsWithChildren, type ReactNode, use, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { page } from "@/devices/page";
 import { touch } from "@/devices/touch";
 import { Banner } from "./Banner";
-import { IconButton } from "./Button";
+import { Button, IconButton } from "./Button";
 import { FrameContext, useFrame } from "./frame";
 import { Row, Stack, useWide } from "./Layout";
 import { confirmDiscard } from "./prompts";
@@ -74,6 +74,8 @@ interface ScreenProps extends Partial<HeaderProps> {
 	scroll?: boolean;
 	/** `form` keeps lines short on a wide screen. */
 	width?: "full" | "form";
+	/** What a list is for, such as adding to it: in the header when wide, and under the thumb on a phone. */
+	mainAction?: ComponentProps<typeof Button> | false;
 	/** Buttons, pinned at the bottom. */
 	footer?: ReactNode;
 	/** A `SidePanel`, at the right. */
@@ -86,6 +88,8 @@ export function Screen({
 	title,
 	scroll = true,
 	width = "full",
+	mainAction,
+	actions,
 	footer,
 	aside,
 	dirty,
@@ -98,6 +102,8 @@ export function Screen({
 	const unsaved = dirty || formDirty;
 	useEffect(() => (unsaved ? page.askBeforeClosing() : undefined), [unsaved]);
 
+	const mainButton = mainAction && <Button grow={!wide} {...mainAction} />;
+	const buttons = footer || (!wide && mainButton);
 	const lane = styles.lane(wide, width === "form");
 	return (
 		<FrameContext value={frame}>
@@ -106,7 +112,7 @@ export function Screen({
 				<Stack gap="none" grow style={styles.main(wide)}>
 					{title !== undefined && (
 						<View style={lane}>
-							<ScreenHeader title={title} {...header} />
+							<ScreenHeader actions={actions || (wide && mainButton)} title={title} {...header} />
 						</View>
 					)}
 					{scroll ? (
@@ -120,12 +126,12 @@ export function Screen({
 							{children}
 						</Stack>
 					)}
-					{(!!problem || !!footer) && (
+					{(!!problem || !!buttons) && (
 						<Stack gap="xs" style={[lane, styles.footer]}>
 							{!!problem && <Banner message={problem} tone="bad" />}
-							{!!footer && (
+							{!!buttons && (
 								<Row justify="end" wrap>
-									{footer}
+									{buttons}
 								</Row>
 							)}
 						</Stack>

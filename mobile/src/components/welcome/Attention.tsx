@@ -107,7 +107,11 @@ export function Attention({ welcome }: { welcome: Welcome }): ReactNode {
 				/>
 				<CountRow
 					count={stock.belowMinimum}
-					hint={stock.out > 0 ? t("stock.out", { count: stock.out }) : t("stock.noneOut")}
+					hint={
+						stock.out > 0
+							? t("stock.out", { count: stock.out, amount: formatQuantity(stock.out) })
+							: t("stock.noneOut")
+					}
 					icon={PackageOpen}
 					label={t("stock.label")}
 					onPress={() =>

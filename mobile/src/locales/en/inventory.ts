@@ -8,6 +8,7 @@ export const inventory: typeof spanish = {
 		low: "Below minimum · {{amount}}",
 		out: "Out of stock · {{amount}}",
 		archived: "Archived",
+		everyCategory: "All categories",
 	},
 	columns: { location: "Shelf", price: "Price", sold: "Sold", stock: "Stock" },
 	empty: {
@@ -138,6 +139,7 @@ export const inventory: typeof spanish = {
 		review: "Review differences",
 		reviewTitle: "The count's differences",
 		products: "Counted",
+		noCost: "No cost set",
 		missingValue: "Missing",
 		surplusValue: "Extra",
 		noDifferences: "Everything matches",

@@ -8,6 +8,7 @@ export const purchases: typeof spanish = {
 	supplier: "Supplier",
 	date: "Date",
 	reference: "Invoice no.",
+	numbered: "No. {{reference}}",
 	referenceHint: "Optional: the one on the supplier's invoice or delivery note.",
 	products: "Products",
 	lines_one: "{{count}} product",

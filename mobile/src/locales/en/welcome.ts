@@ -49,7 +49,7 @@ export const welcome: typeof spanish = {
 	stock: {
 		label: "Products below minimum",
 		out_one: "{{count}} product out of stock",
-		out_other: "{{count}} products out of stock",
+		out_other: "{{amount}} products out of stock",
 		noneOut: "None out of stock",
 	},
 	contingency: {

@@ -6,6 +6,7 @@ export const inventory = {
 		low: "Bajo mínimo · {{amount}}",
 		out: "Agotado · {{amount}}",
 		archived: "Archivados",
+		everyCategory: "Todas las categorías",
 	},
 	columns: { location: "Ubicación", price: "Precio", sold: "Vendido", stock: "Existencias" },
 	empty: {
@@ -135,6 +136,7 @@ export const inventory = {
 		review: "Revisar diferencias",
 		reviewTitle: "Diferencias del conteo",
 		products: "Contados",
+		noCost: "Sin costo",
 		missingValue: "Faltante",
 		surplusValue: "Sobrante",
 		noDifferences: "Todo coincide",

@@ -6,6 +6,7 @@ export const purchases = {
 	supplier: "Proveedor",
 	date: "Fecha",
 	reference: "N.º de factura",
+	numbered: "N.º {{reference}}",
 	referenceHint: "Opcional: el de la factura o boleta del proveedor.",
 	products: "Productos",
 	lines_one: "{{count}} producto",

@@ -45,7 +45,7 @@ export const tax = {
 		useBuiltIn: "Usar llave de práctica",
 	},
 	alerts: {
-		missing: "Falta la llave de firma. Sin ella solo se pueden hacer cotizaciones.",
+		missing: "Falta la llave de firma. Sin ella solo se pueden hacer proformas.",
 		unreadable: "El servidor ya no puede descifrar la llave de firma. Cárguela de nuevo.",
 		anotherCompany: "La llave de firma es de otra identificación. Cargue la de su empresa.",
 		expired: "La llave de firma venció el {{date}}. Genere una nueva en TRIBU-CR y cárguela.",
@@ -54,7 +54,7 @@ export const tax = {
 			"Hacienda no acepta el usuario o la contraseña. Los documentos esperan hasta que los corrija.",
 		notLive: "Su llave de producción está cargada. Falta pasar a producción para facturar de verdad.",
 		askOwner:
-			"Falta una llave de firma vigente, así que solo se pueden hacer cotizaciones. Avise a la persona dueña.",
+			"Falta una llave de firma vigente, así que solo se pueden hacer proformas. Avise a la persona dueña.",
 	},
 	live: {
 		title: "Pasar a producción",

@@ -47,7 +47,7 @@ export const welcome = {
 	stock: {
 		label: "Productos bajo el mínimo",
 		out_one: "{{count}} producto agotado",
-		out_other: "{{count}} productos agotados",
+		out_other: "{{amount}} productos agotados",
 		noneOut: "Ninguno agotado",
 	},
 	contingency: {

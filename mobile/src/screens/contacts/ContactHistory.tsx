@@ -52,7 +52,10 @@ export function SupplierPurchases({ contactId, header }: HistoryProps): ReactNod
 			renderItem={({ id, date, reference, lineCount, reversal, total }) => (
 				<ListRow
 					onPress={() => navigation.navigate("Purchase", { purchaseId: id })}
-					subtitle={dotted(reference, t("purchases:lines", { count: lineCount }))}
+					subtitle={dotted(
+						reference && t("purchases:numbered", { reference }),
+						t("purchases:lines", { count: lineCount }),
+					)}
 					title={formatDay(date)}
 					trailing={reversal && <Badge label={t("purchases:reversed")} tone="warning" />}
 					value={formatMoney(total, currency)}

@@ -7,7 +7,6 @@ import { ContactForm } from "@/components/contacts/ContactForm";
 import { dotted } from "@/components/stock/words";
 import {
 	Badge,
-	Button,
 	type Column,
 	Columns,
 	ListRow,
@@ -49,7 +48,7 @@ export function ContactsScreen({ navigation }: ScreenProps<"Contacts">): ReactNo
 
 	return (
 		<Screen
-			actions={<Button icon={Plus} label={t(`add.${kind}`)} onPress={() => setAdding(true)} />}
+			mainAction={{ icon: Plus, label: t(`add.${kind}`), onPress: () => setAdding(true) }}
 			scroll={false}
 			title={t("common:screens.Contacts")}
 		>

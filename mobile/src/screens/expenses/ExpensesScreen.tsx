@@ -11,7 +11,6 @@ import { useTranslation } from "react-i18next";
 import { ExpenseDialog } from "@/components/expenses/ExpenseDialog";
 import { dotted } from "@/components/stock/words";
 import {
-	Button,
 	Card,
 	type Column,
 	IconButton,
@@ -42,7 +41,7 @@ export function ExpensesScreen(): ReactNode {
 	];
 	return (
 		<Screen
-			actions={<Button icon={Plus} label={t("add")} onPress={() => setEditing({})} />}
+			mainAction={{ icon: Plus, label: t("add"), onPress: () => setEditing({}) }}
 			scroll={false}
 			title={t("common:screens.Expenses")}
 		>

@@ -1,10 +1,11 @@
 import { type Demand, inquiryRoutes } from "@pos/core/api/inquiries";
 import { formatDay } from "@pos/core/calendar";
 import { quantityWithUnit } from "@pos/core/inquiries/news";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AvailableBadge } from "@/components/inquiries/labels";
-import { Chips, Columns, ListRow, QueryView, Screen, Section, Stack, Text } from "@/components/ui";
+import { Chips, Columns, ListRow, QueryView, Screen, Section, Stack } from "@/components/ui";
 import { currentLanguage } from "@/lib/i18n";
 import { useRouteQuery } from "@/lib/routeHooks";
 import { useAppNavigation } from "@/navigation/types";
@@ -56,7 +57,7 @@ export function DemandScreen(): ReactNode {
 								{products.map((product) => (
 									<WantedProduct key={product.productId} {...product} />
 								))}
-								{products.length === 0 && <Text color="soft">{t("demand.noProducts")}</Text>}
+								{products.length === 0 && <ListRow icon={CircleCheck} title={t("demand.noProducts")} />}
 							</Stack>
 						</Section>
 						<Section hint={t("demand.searchesHint")} plain title={t("demand.searches")}>
@@ -69,7 +70,7 @@ export function DemandScreen(): ReactNode {
 										value={t("demand.times", { count })}
 									/>
 								))}
-								{searches.length === 0 && <Text color="soft">{t("demand.noSearches")}</Text>}
+								{searches.length === 0 && <ListRow icon={CircleCheck} title={t("demand.noSearches")} />}
 							</Stack>
 						</Section>
 					</Columns>

@@ -110,7 +110,7 @@ export function InventoryScreen({ route: { params }, navigation }: ScreenProps<"
 				<InventoryFilters onChange={setFilter} value={filter} />
 				{wide && <SyncPill />}
 			</Row>
-			<CategoryChips onChange={setCategory} value={category} />
+			<CategoryChips allLabel={t("filters.everyCategory")} onChange={setCategory} value={category} />
 		</Stack>
 	);
 

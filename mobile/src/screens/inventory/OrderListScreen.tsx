@@ -7,6 +7,7 @@ import Truck from "lucide-react-native/icons/truck";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ExportOrderButton, OrderDialog } from "@/components/stock/OrderDialog";
+import { dotted } from "@/components/stock/words";
 import { ListRow, QueryList, Screen } from "@/components/ui";
 import { useRouteQuery } from "@/lib/routeHooks";
 import { useCompany } from "@/store/session";
@@ -32,7 +33,7 @@ export function OrderListScreen(): ReactNode {
 					<ListRow
 						icon={Truck}
 						onPress={() => setOpened(order)}
-						subtitle={t("order.lines", { count: order.lineCount })}
+						subtitle={dotted(t("order.lines", { count: order.lineCount }), t("order.total"))}
 						title={order.supplierName ?? t("order.noSupplier")}
 						value={formatMoney(order.total, currency)}
 					/>

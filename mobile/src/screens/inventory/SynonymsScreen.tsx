@@ -14,7 +14,6 @@ import {
 	Screen,
 	toastError,
 	useSubmit,
-	useWide,
 	useZodForm,
 } from "@/components/ui";
 import { useRouteMutation, useRouteQuery } from "@/lib/routeHooks";
@@ -80,7 +79,6 @@ function GroupDialog({ group, replace, onClose }: GroupDialogProps): ReactNode {
 
 export function SynonymsScreen(): ReactNode {
 	const { t } = useTranslation("inventory");
-	const wide = useWide();
 	const query = useRouteQuery("synonyms", synonymRoutes.get);
 	const save = useRouteMutation(synonymRoutes.save, ["synonyms"]);
 	const [editing, setEditing] = useState<string[]>();
@@ -95,9 +93,7 @@ export function SynonymsScreen(): ReactNode {
 
 	return (
 		<Screen
-			footer={
-				groups && <Button grow={!wide} icon={Plus} label={t("synonyms.add")} onPress={() => setEditing([])} />
-			}
+			mainAction={groups && { icon: Plus, label: t("synonyms.add"), onPress: () => setEditing([]) }}
 			scroll={false}
 			subtitle={t("synonyms.hint")}
 			title={t("synonyms.title")}

@@ -17,6 +17,7 @@ import {
 	Section,
 	StaleBanner,
 	useSubmit,
+	useWide,
 	useZodForm,
 } from "@/components/ui";
 import { newId } from "@/lib/ids";
@@ -26,6 +27,7 @@ import { useCompany } from "@/store/session";
 
 export function CampaignFormScreen({ navigation }: ScreenProps<"CampaignForm">): ReactNode {
 	const { t } = useTranslation("marketing");
+	const wide = useWide();
 	const { env } = useCompany();
 	// One id for the life of the form: sending again after a lost reply finds the first campaign.
 	const [id] = useState(newId);
@@ -58,6 +60,7 @@ export function CampaignFormScreen({ navigation }: ScreenProps<"CampaignForm">):
 			footer={
 				<Button
 					disabled={block !== null || !audience}
+					grow={!wide}
 					icon={Send}
 					label={t("sendTo", { count })}
 					loading={send.isPending}

@@ -5,7 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SendingBlock, useSendingBlock } from "@/components/marketing/SendingBlock";
-import { Badge, Button, type Column, ListRow, QueryList, Screen, TitleCell } from "@/components/ui";
+import { Badge, type Column, ListRow, QueryList, Screen, TitleCell } from "@/components/ui";
 import { useRoutePages, useRouteQuery } from "@/lib/routeHooks";
 import type { ScreenProps } from "@/navigation/types";
 
@@ -30,7 +30,7 @@ export function MarketingScreen({ navigation }: ScreenProps<"Marketing">): React
 	];
 	return (
 		<Screen
-			actions={<Button icon={Plus} label={t("add")} onPress={() => navigation.navigate("CampaignForm")} />}
+			mainAction={{ icon: Plus, label: t("add"), onPress: () => navigation.navigate("CampaignForm") }}
 			scroll={false}
 			subtitle={audience && t("audience", { count: audience.count })}
 			title={t("common:screens.Marketing")}

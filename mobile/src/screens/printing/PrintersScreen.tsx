@@ -6,7 +6,7 @@ import { BluetoothDenied } from "@/components/printing/BluetoothDenied";
 import { PrinterCard } from "@/components/printing/PrinterCard";
 import { PrinterDialog } from "@/components/printing/PrinterDialog";
 import { printerIcons } from "@/components/printing/printerLooks";
-import { Banner, Button, EmptyState, QueryView, Screen } from "@/components/ui";
+import { Banner, EmptyState, QueryView, Screen } from "@/components/ui";
 import { printerPort } from "@/devices/printer";
 import { checkBluetooth } from "@/services/printing/print";
 import { useTemplates } from "@/services/printing/stationery";
@@ -28,7 +28,7 @@ export function PrintersScreen(): ReactNode {
 
 	return (
 		<Screen
-			actions={printers.length > 0 && <Button icon={Plus} {...add} />}
+			mainAction={printers.length > 0 && { icon: Plus, ...add }}
 			subtitle={t("printers.subtitle")}
 			title={t("common:screens.Printers")}
 			width="form"

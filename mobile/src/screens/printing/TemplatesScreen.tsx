@@ -3,7 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Badge, Button, ListRow, QueryView, Screen, Stack } from "@/components/ui";
+import { Badge, ListRow, QueryView, Screen, Stack } from "@/components/ui";
 import type { ScreenProps } from "@/navigation/types";
 import { useTemplates } from "@/services/printing/stationery";
 
@@ -11,9 +11,7 @@ export function TemplatesScreen({ navigation }: ScreenProps<"Templates">): React
 	const { t } = useTranslation(["printing", "common"]);
 	return (
 		<Screen
-			actions={
-				<Button icon={Plus} label={t("templates.add")} onPress={() => navigation.navigate("Template")} />
-			}
+			mainAction={{ icon: Plus, label: t("templates.add"), onPress: () => navigation.navigate("Template") }}
 			subtitle={t("templates.subtitle")}
 			title={t("common:screens.Templates")}
 			width="form"

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { limitsText } from "@/components/staff/limits";
 import { MemberDialog } from "@/components/staff/MemberDialog";
-import { Badge, Button, ListRow, QueryList, Screen } from "@/components/ui";
+import { Badge, ListRow, QueryList, Screen } from "@/components/ui";
 import { useRoutePages } from "@/lib/routeHooks";
 import { useCompany } from "@/store/session";
 
@@ -14,7 +14,7 @@ export function StaffScreen(): ReactNode {
 	const [editing, setEditing] = useState<{ member?: User } | null>(null);
 	return (
 		<Screen
-			actions={<Button icon={UserPlus} label={t("invite")} onPress={() => setEditing({})} />}
+			mainAction={{ icon: UserPlus, label: t("invite"), onPress: () => setEditing({}) }}
 			scroll={false}
 			title={t("common:screens.Staff")}
 			width="form"
@@ -26,8 +26,13 @@ export function StaffScreen(): ReactNode {
 				renderItem={(member) => (
 					<ListRow
 						onPress={() => setEditing({ member })}
-						subtitle={limitsText(member, currency) ?? t(`roleHints.${member.role}`)}
-						title={[...new Set([member.name, member.email])].join(" · ")}
+						subtitle={[
+							member.name !== member.email && member.email,
+							limitsText(member, currency) ?? t(`roleHints.${member.role}`),
+						]
+							.filter(Boolean)
+							.join("\n")}
+						title={member.name}
 						trailing={
 							member.active ? (
 								<Badge label={t(`common:roles.${member.role}`)} tone="info" />

@@ -38,7 +38,12 @@ function Differences({ review }: { review: CountReview }): ReactNode {
 				empty={{ icon: CircleCheck, title: t("count.noDifferences"), message: t("count.noDifferencesHint") }}
 				items={differences}
 				keyOf={(line) => line.productId}
-				renderItem={(line) => <CountLineRow line={line} value={formatMoney(line.value, currency)} />}
+				renderItem={(line) => (
+					<CountLineRow
+						line={line}
+						value={line.value === 0 ? t("count.noCost") : formatMoney(line.value, currency)}
+					/>
+				)}
 			/>
 		</>
 	);
