@@ -61,8 +61,9 @@ function OrderLineCard({
 	onChange: (qty: number) => void;
 }): ReactNode {
 	const { t } = useTranslation("inventory");
+	// A line never breaks between a word and its number.
 	const figure = (name: "available" | "minimum" | "sold" | "waiting", value: number): string =>
-		t(`order.${name}`, { quantity: formatQuantity(value) });
+		t(`order.${name}`, { quantity: formatQuantity(value) }).replace(" ", "\u00a0");
 	return (
 		<Card padding="sm">
 			<Row justify="between" wrap>
