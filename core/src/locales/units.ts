@@ -2,7 +2,7 @@ import type { Unit } from "../units";
 import type { Language, Wording } from "./language";
 
 const unitWords: Record<Unit, Wording & { short: string | Wording }> = {
-	Unid: { es: "Unidad", en: "Unit", short: { es: "unid.", en: "units" } },
+	Unid: { es: "Unidad", en: "Unit", short: { es: "unid.", en: "pc" } },
 	M: { es: "Metro", en: "Metre", short: "m" },
 	cm: { es: "Centímetro", en: "Centimetre", short: "cm" },
 	Mm: { es: "Milímetro", en: "Millimetre", short: "mm" },

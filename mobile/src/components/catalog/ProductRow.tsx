@@ -8,14 +8,17 @@ import { StockBadge } from "./StockBadge";
 interface ProductRowProps {
 	item: CatalogItem;
 	onPress: (item: CatalogItem) => void;
+	/** Marks the row as chosen, and says how. */
+	chosen?: string;
 }
 
-export const ProductRow = memo(function ProductRow({ item, onPress }: ProductRowProps): ReactNode {
+export const ProductRow = memo(function ProductRow({ item, onPress, chosen }: ProductRowProps): ReactNode {
 	const { currency } = useCompany();
 	return (
 		<ListRow
 			onPress={() => onPress(item)}
-			subtitle={whereaboutsOf(item)}
+			selected={!!chosen}
+			subtitle={chosen ?? whereaboutsOf(item)}
 			testID="product"
 			title={item.name}
 			trailing={<StockBadge item={item} />}

@@ -1,12 +1,18 @@
-import { memo, type ReactNode, useMemo, useState } from "react";
+import { screenWidths } from "@pos/core/tokens";
+import { memo, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type TextInput, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { CategoryChips } from "@/components/catalog/CategoryChips";
 import { emptySearch, ProductSearchBar } from "@/components/catalog/ProductSearchBar";
 import { StaleBanner } from "@/components/sync/StaleBanner";
 import { SyncPill } from "@/components/sync/SyncPill";
-import { Row, Stack, useWide } from "@/components/ui";
+import { Row, Stack, Text, useWide } from "@/components/ui";
 import { isDesktop } from "@/devices/enterKey";
 import { useDebounced } from "@/lib/useDebounced";
 import { bestMatch, findScanned, useCategories } from "@/services/sync/catalog";
+import { useCart } from "@/store/cart";
+import { useUser } from "@/store/session";
 import { CatalogResults } from "./CatalogResults";
 import { addProduct, addScanned } from "./tillActions";
 
@@ -35,6 +41,23 @@ const Filters = memo(function Filters({ category, onCategory }: FiltersProps): R
 	);
 });
 
+/** Several people share a till, and each sale is in the name of whoever is signed in. */
+const Seller = memo(function Seller(): ReactNode {
+	const { t } = useTranslation();
+	const { name, role } = useUser();
+	if (useWindowDimensions().width < screenWidths.desktop) return null;
+	return (
+		<Stack gap="none" style={styles.seller}>
+			<Text align="right" numberOfLines={1} variant="small" weight="semibold">
+				{name}
+			</Text>
+			<Text align="right" color="muted" variant="caption">
+				{t(`roles.${role}`)}
+			</Text>
+		</Stack>
+	);
+});
+
 /** Search and results. Enter adds the best match, and in an empty field it calls `onEnter`. */
 export const CatalogPane = memo(function CatalogPane({ onEnter }: { onEnter: () => void }): ReactNode {
 	const [search, setSearch] = useState(emptySearch);
@@ -43,6 +66,14 @@ export const CatalogPane = memo(function CatalogPane({ onEnter }: { onEnter: () 
 	// A scanner types faster than results can be drawn, so keys that are waiting go first. `useDeferredValue` would
 	// interrupt FlashList while it renders, which it does not survive.
 	const shownQuery = useDebounced(query, 0);
+
+	// Each sale starts from an empty search, ready for typing.
+	const input = useRef<TextInput>(null);
+	const cartId = useCart(({ cart }) => cart.id);
+	useEffect(() => {
+		setSearch((now) => (now.q === "" ? now : { ...now, q: "" }));
+		if (isDesktop) input.current?.focus();
+	}, [cartId]);
 
 	function submit(): void {
 		const code = search.q.trim();
@@ -59,15 +90,22 @@ export const CatalogPane = memo(function CatalogPane({ onEnter }: { onEnter: () 
 
 	return (
 		<Stack grow>
-			<ProductSearchBar
-				autoFocus={isDesktop}
-				onChange={setSearch}
-				onScan={addScanned}
-				onSubmit={submit}
-				value={search}
-			/>
+			<Row>
+				<Stack grow>
+					<ProductSearchBar
+						onChange={setSearch}
+						onScan={addScanned}
+						onSubmit={submit}
+						ref={input}
+						value={search}
+					/>
+				</Stack>
+				<Seller />
+			</Row>
 			<Filters category={category} onCategory={setCategory} />
 			<CatalogResults onCategory={setCategory} query={shownQuery} />
 		</Stack>
 	);
 });
+
+const styles = StyleSheet.create({ seller: { maxWidth: 130 } });

@@ -4,14 +4,13 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { type ComponentProps, memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { ProductRow } from "@/components/catalog/ProductRow";
 import { type EmptyState, List, Skeleton, Stack, useWide } from "@/components/ui";
 import { useAppNavigation } from "@/navigation/types";
 import { type CatalogQuery, useCatalogSearch } from "@/services/sync/catalog";
 import { useConnection } from "@/services/sync/connection";
 import { useMay } from "@/store/session";
 import { ProductCard } from "./ProductCard";
-import { addProduct } from "./tillActions";
+import { SaleRow } from "./SaleRow";
 
 /** The rail, the order panel and the margins, and the least that a card needs. */
 const BESIDE_CARDS = 520;
@@ -72,9 +71,7 @@ export const CatalogResults = memo(function CatalogResults(props: CatalogResults
 			keyOf={(item) => item.id}
 			numColumns={wide ? Math.max(2, Math.floor((width - BESIDE_CARDS) / CARD_WIDTH)) : 1}
 			onEndReached={loadMore}
-			renderItem={(item) =>
-				wide ? <ProductCard item={item} /> : <ProductRow item={item} onPress={addProduct} />
-			}
+			renderItem={(item) => (wide ? <ProductCard item={item} /> : <SaleRow item={item} />)}
 			toTopOn={key}
 		/>
 	);

@@ -33,6 +33,7 @@ export const sale: typeof spanish = {
 		below: "Out ({{quantity}})",
 		held_one: "{{quantity}} held",
 		held_other: "{{quantity}} held",
+		inSale: "{{quantity}} in this sale",
 		negative_stock: "{{quantity}} in stock: it will go below zero.",
 		held_stock: "Only {{quantity}} not held: the rest is another customer's.",
 		more_one: "And {{count}} more stock warning.",

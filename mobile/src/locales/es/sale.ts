@@ -31,6 +31,7 @@ export const sale = {
 		below: "Agotado ({{quantity}})",
 		held_one: "{{quantity}} apartado",
 		held_other: "{{quantity}} apartados",
+		inSale: "{{quantity}} en la venta",
 		negative_stock: "Hay {{quantity}} en existencia: quedará en negativo.",
 		held_stock: "Solo hay {{quantity}} sin apartar: el resto es de otro cliente.",
 		more_one: "Y {{count}} aviso más de existencias.",
