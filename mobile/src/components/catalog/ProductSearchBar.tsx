@@ -20,7 +20,6 @@ interface ProductSearchBarProps {
 	/** Takes what the camera reads. Left out, the code is searched for. */
 	onScan?: (code: string) => void;
 	onSubmit?: () => void;
-	autoFocus?: boolean;
 	ref?: Ref<TextInput>;
 }
 
