@@ -4,7 +4,7 @@ import { delimiter, join } from "node:path";
 /** A name that leads to loopback, but that the browser treats as another machine. */
 export const OTHER_MACHINE = "tienda.test";
 
-export function findChromium() {
+function findChromium() {
 	const names = ["chromium", "chromium-browser", "google-chrome"];
 	const folders = (process.env.PATH ?? "").split(delimiter);
 	return (

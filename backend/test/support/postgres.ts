@@ -5,7 +5,7 @@ import { tmpdir } from "node:os";
 import { delimiter, join } from "node:path";
 
 /** Debian keeps the server's programs off the PATH. */
-export function findPostgres() {
+function findPostgres() {
 	const debian = "/usr/lib/postgresql";
 	const versions = existsSync(debian)
 		? readdirSync(debian).map((version) => join(debian, version, "bin"))

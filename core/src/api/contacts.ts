@@ -66,7 +66,7 @@ export const contactSchema = z.object({
 });
 export type Contact = z.output<typeof contactSchema>;
 
-export const contactChangesSchema = z
+const contactChangesSchema = z
 	.object({
 		idType: idType.nullable(),
 		idNumber: blankable(idNumber),

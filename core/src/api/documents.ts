@@ -160,12 +160,12 @@ export const documentSchema = totalsSchema.extend({
 });
 export type Document = z.output<typeof documentSchema>;
 
-export const documentSummarySchema = documentSchema
+const documentSummarySchema = documentSchema
 	.omit({ issuer: true, customer: true, exemption: true, lines: true, payments: true, reference: true })
 	.extend({ customerName: z.string().nullable() });
 export type DocumentSummary = z.output<typeof documentSummarySchema>;
 
-export const lineRequestSchema = z.object({
+const lineRequestSchema = z.object({
 	productId: id,
 	packId: id.nullish(),
 	qty: positiveQuantity,

@@ -70,9 +70,7 @@ const sayingWhatIsWanted = <Schema extends z.ZodType<RequestFields>>(schema: Sch
 		);
 
 /** A caller that makes its own `token` can send the request again and still get its link. */
-export const newInquirySchema = sayingWhatIsWanted(
-	requestFields.extend({ contact, token: token.optional() }),
-);
+const newInquirySchema = sayingWhatIsWanted(requestFields.extend({ contact, token: token.optional() }));
 export type NewInquiry = z.input<typeof newInquirySchema>;
 
 export const notedInquirySchema = sayingWhatIsWanted(
@@ -116,7 +114,7 @@ const lineSchema = z.object({
 export type InquiryLine = z.output<typeof lineSchema>;
 
 /** What a customer's own link shows. It leaves out who asked, since links get forwarded. */
-export const customerRequestSchema = z.object({
+const customerRequestSchema = z.object({
 	/** Short enough to say at the counter. It opens nothing. */
 	reference: z.string(),
 	kind: z.enum(inquiryKinds),
@@ -129,7 +127,7 @@ export const customerRequestSchema = z.object({
 });
 export type CustomerRequest = z.output<typeof customerRequestSchema>;
 
-export const inquirySchema = customerRequestSchema.extend({
+const inquirySchema = customerRequestSchema.extend({
 	id: z.string(),
 	/** The first line's product; null for something that the shop does not list. */
 	productId: z.string().nullable(),

@@ -10,7 +10,7 @@ export const topics = [
 ] as const;
 export type Topic = (typeof topics)[number];
 
-export const catalogChangesSchema = z.object({
+const catalogChangesSchema = z.object({
 	/** Changes when the server's data is replaced, as by a restore. A device then starts again from 0. */
 	epoch: z.string(),
 	/** These are all the changes after version `since`, up to and including `version`. */

@@ -4,7 +4,7 @@ import { exemptionSchema } from "./contacts";
 import { idNumber, idType, pageOf, pageQuery, text } from "./fields";
 import { route } from "./route";
 
-export const rateSchema = z.object({
+const rateSchema = z.object({
 	date: z.string(),
 	usdToCrc: z.number(),
 	/** The service is down and this is the last cached rate. */

@@ -23,7 +23,6 @@ export const templateInputSchema = z.object({
 	/** There is always one default: making a template the default is the only way to unmake another. */
 	isDefault: z.boolean(),
 });
-export type TemplateInput = z.output<typeof templateInputSchema>;
 
 export const templateSchema = z.object({
 	id: z.string(),

@@ -58,7 +58,7 @@ export const catalogItemSchema = z.object({
 export type CatalogItem = z.output<typeof catalogItemSchema>;
 
 /** `cost` is there only for roles that may see it. */
-export const productSchema = catalogItemSchema.extend({ cost: z.number().optional() });
+const productSchema = catalogItemSchema.extend({ cost: z.number().optional() });
 export type Product = z.output<typeof productSchema>;
 
 export const barcode = text(48);
@@ -97,7 +97,7 @@ const productFields = z.object({
 	archived: z.boolean(),
 });
 
-export const productChangesSchema = productFields.partial();
+const productChangesSchema = productFields.partial();
 export type ProductChanges = z.output<typeof productChangesSchema>;
 
 export const newProductSchema = productChangesSchema.extend({
@@ -112,7 +112,7 @@ export type NewProduct = z.output<typeof newProductSchema>;
 export const searchModes = ["name", "barcode", "code"] as const;
 export type SearchMode = (typeof searchModes)[number];
 
-export const stockFilters = ["low", "out"] as const;
+const stockFilters = ["low", "out"] as const;
 export type StockFilter = (typeof stockFilters)[number];
 
 export const searchText = text(200, 0);

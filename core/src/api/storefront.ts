@@ -6,7 +6,7 @@ import { searchText } from "./products";
 import { route } from "./route";
 
 /** All that the public may know of a product. */
-export const publicProductSchema = z.object({
+const publicProductSchema = z.object({
 	id: z.string(),
 	name: z.string(),
 	internalCode: z.string(),
@@ -20,7 +20,7 @@ export const publicProductSchema = z.object({
 });
 export type PublicProduct = z.output<typeof publicProductSchema>;
 
-export const publicShopSchema = z.object({
+const publicShopSchema = z.object({
 	name: z.string(),
 	address: z.string(),
 	phone: z.string(),

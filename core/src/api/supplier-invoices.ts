@@ -18,7 +18,7 @@ import { route } from "./route";
 
 export const MAX_SUPPLIER_XML_MB = 10;
 
-export const supplierAnswers = ["accepted", "partial", "rejected"] as const;
+const supplierAnswers = ["accepted", "partial", "rejected"] as const;
 export type SupplierAnswer = (typeof supplierAnswers)[number];
 
 const status = z.enum(["pending", ...supplierAnswers, "expired"]);

@@ -5,7 +5,7 @@ import { because, done, email, text } from "./fields";
 import { route } from "./route";
 
 /** Where practice documents go: the stand-in that starts with the server, or Hacienda's own sandbox. */
-export const practiceTargets = ["builtIn", "hacienda"] as const;
+const practiceTargets = ["builtIn", "hacienda"] as const;
 export type PracticeTarget = (typeof practiceTargets)[number];
 
 /** Real keys take about 5 KB. */

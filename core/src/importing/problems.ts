@@ -3,7 +3,7 @@ import { wordRefusal } from "../refusal";
 
 export type Finding = Omit<ImportProblem, "message">;
 
-export const MAX_LISTED_PROBLEMS = 5000;
+const MAX_LISTED_PROBLEMS = 5000;
 
 /** Counts every problem and keeps the first ones, so that a file that is wrong throughout takes little memory. */
 export interface ProblemList {

@@ -19,7 +19,7 @@ export const Quality = {
 } as const;
 
 /** Spells a word as it sounds in Latin America: `válvula` and `balbula` come out the same. */
-export const soundOf = (word: string): string =>
+const soundOf = (word: string): string =>
 	word
 		.replace(/[cs]h/g, "C")
 		.replace(/ph/g, "f")
