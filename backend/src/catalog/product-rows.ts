@@ -69,7 +69,7 @@ export function toRow(product: ProductDefinition, version: number): Insertable<T
 	};
 }
 
-/** For a JSON reply, which leaves out what is undefined. A whole copy is many times quicker than a partial one. */
+/** For a JSON reply, which leaves out what is undefined. A whole copy is quicker than a partial one. */
 export const withoutCost = (product: StoredProduct): CatalogItem & { cost: undefined } => ({
 	...product,
 	cost: undefined,
