@@ -79,3 +79,16 @@ test("a paid sale that cannot be issued is kept, once, until the owner issues or
 	expect((await shop.owner.get("/kept-sales")).items).toEqual([]);
 	expect((await shop.owner.get(`/products/${product.id}`)).stock).toBe(9);
 });
+
+test("an imported count that matches the stock still covers an earlier sale that syncs after it", async () => {
+	const shop = await testShop();
+	const product = await shop.addProduct({ internalCode: "TOR-08" });
+	const soldAt = new Date(shop.clock.now() + 1000).toISOString();
+	shop.clock.advance(60_000);
+	await shop.owner.post(
+		"/products/import?stockIsCount=true",
+		Buffer.from("codigo;nombre;existencias\nTOR-08;Tornillo;10\n"),
+	);
+	await shop.sell(one(product, 3), { offline: true, soldAt });
+	expect(await shop.owner.get(`/products/${product.id}`)).toMatchObject({ stock: 10, quantitySold: 3 });
+});

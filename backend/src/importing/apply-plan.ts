@@ -42,7 +42,7 @@ export async function applyPlan(database: Database, plan: ImportPlan, run: Run):
 		if (!stockIsCount) return;
 		// The difference was taken before the first write, so a sale made during the import is kept.
 		const counts = steps.flatMap((step) =>
-			"create" in step || step.countedMore === 0 || step.row <= countedThrough
+			"create" in step || step.countedMore === null || step.row <= countedThrough
 				? []
 				: { productId: step.id, kind: "count" as const, qty: step.countedMore },
 		);

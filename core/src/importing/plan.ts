@@ -9,10 +9,10 @@ import type { ProductRow } from "./rows";
 
 const SAMPLE_SIZE = 8;
 
-/** `countedMore` is how far a counted quantity is above the stock. */
+/** `countedMore` is how far a counted quantity is above the stock; null when nothing was counted. */
 export type ImportStep = { row: number } & (
 	| { create: NewProduct }
-	| { id: string; changes: ProductChanges; countedMore: number }
+	| { id: string; changes: ProductChanges; countedMore: number | null }
 );
 
 type Counts = Pick<
@@ -69,10 +69,12 @@ export class ImportPlan {
 		const after = product ? { ...product, ...changes } : changes;
 		const stated = after.isService || (product && !this.stockIsCount) ? undefined : stock;
 		if (product) {
-			const countedMore = stated === undefined ? 0 : difference(stated, product.stock);
+			const countedMore = stated === undefined ? null : difference(stated, product.stock);
 			this.counts.updated++;
-			if (countedMore === 0 && Object.keys(changes).length === 0) this.counts.unchanged++;
-			else this.steps.push({ row, id: product.id, changes, countedMore });
+			const isEdited = Object.keys(changes).length > 0;
+			if (!isEdited && !countedMore) this.counts.unchanged++;
+			// A count that matches is recorded too: an earlier offline sale that syncs later must not be taken off again.
+			if (isEdited || countedMore !== null) this.steps.push({ row, id: product.id, changes, countedMore });
 		} else {
 			this.counts.created++;
 			this.steps.push({ row, create: { internalCode, name, stock: stated, ...changes } });

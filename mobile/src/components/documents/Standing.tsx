@@ -50,7 +50,9 @@ export function ResendButton({ id }: { id: string }): ReactNode {
 			label={t("standing.resend")}
 			loading={resend.isPending}
 			onPress={() =>
-				resend.mutateAsync({ params: { id } }).then(() => toast(t("standing.resending"), "info"), toastError)
+				resend.mutateAsync({ params: { id } }).then(({ status }) => {
+					if (status !== "accepted" && status !== "rejected") toast(t("standing.resending"), "info");
+				}, toastError)
 			}
 		/>
 	);
