@@ -33,7 +33,9 @@ export async function readDemand(db: Db, now: number, days: number): Promise<Dem
 	const firstDay = addDays(shopDay(now), 1 - days);
 	const asked = await db
 		.selectFrom("inquiries")
-		.innerJoin("inquiryLines", "inquiryId", "inquiries.id")
+		// A cross join fixes SQLite's order: from the period's inquiries, never from all the lines.
+		.crossJoin("inquiryLines")
+		.whereRef("inquiryId", "=", "inquiries.id")
 		.select([
 			"productId",
 			sql<string>`max("inquiryLines".name)`.as("name"),

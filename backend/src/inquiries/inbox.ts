@@ -29,7 +29,8 @@ async function customersByContact(
 	const customers = await db
 		.selectFrom("contacts")
 		.select(["id", "name", "email", "phone"])
-		.where("kind", "=", "customer")
+		// Hides the index by kind, which would have the planner read every customer.
+		.where(sql`kind || ''`, "=", "customer")
 		.where((where) => where.or([where("email", "in", contacts), where("phone", "in", contacts)]))
 		.orderBy("id")
 		.execute();

@@ -5,12 +5,6 @@ import { MAX_PASSKEYS, type Passkey, passkeyRoutes } from "@pos/core/api/passkey
 import type { CheckedInput, RouteReply } from "@pos/core/api/route";
 import { Refusal } from "@pos/core/refusal";
 import { toIso } from "@pos/core/time";
-import {
-	generateAuthenticationOptions,
-	generateRegistrationOptions,
-	verifyAuthenticationResponse,
-	verifyRegistrationResponse,
-} from "@simplewebauthn/server";
 import type { Selectable } from "kysely";
 import { openSession } from "../auth/sessions";
 import { currentCompany } from "../company/company";
@@ -20,6 +14,9 @@ import type { Tables } from "../db/tables/all";
 import { findUser } from "../staff/users";
 import { CHALLENGE_MS, expectChallenge, makeChallenge } from "./challenges";
 import type { RelyingParty } from "./relying-party";
+
+// It takes 16 MB, and many shops never use a passkey.
+const webAuthn = (): Promise<typeof import("@simplewebauthn/server")> => import("@simplewebauthn/server");
 
 type Routes = typeof passkeyRoutes;
 type PasskeyRow = Selectable<Tables["passkeys"]>;
@@ -46,7 +43,7 @@ export async function creationOptions(
 	const held = await passkeysOf(context.database.read, user);
 	requireRoom(held);
 	const company = await currentCompany(context);
-	const options = await generateRegistrationOptions({
+	const options = await (await webAuthn()).generateRegistrationOptions({
 		rpID: site.expectedRPID,
 		rpName: company ? shopName(company) : site.expectedRPID,
 		userID: new TextEncoder().encode(user.id),
@@ -68,11 +65,13 @@ export async function addPasskey(
 	{ name, credential }: CheckedInput<Routes["add"]>["body"],
 ): Promise<Passkey> {
 	const challenge = expectChallenge(context.secrets, `add ${user.id}`);
-	const outcome = await verifyRegistrationResponse({
-		...site,
-		response: { ...credential, rawId: credential.id, clientExtensionResults: {} },
-		expectedChallenge: challenge.check,
-	}).catch((error: unknown) => context.log.info({ err: error }, "A new passkey was refused"));
+	const outcome = await (await webAuthn())
+		.verifyRegistrationResponse({
+			...site,
+			response: { ...credential, rawId: credential.id, clientExtensionResults: {} },
+			expectedChallenge: challenge.check,
+		})
+		.catch((error: unknown) => context.log.info({ err: error }, "A new passkey was refused"));
 	if (!outcome?.verified) throw new Refusal("passkey_not_added");
 	const { id: credentialId, publicKey, counter } = outcome.registrationInfo.credential;
 	return context.database.write(async (tx) => {
@@ -101,7 +100,7 @@ export async function requestOptions(
 	context: Context,
 	site: RelyingParty,
 ): Promise<RouteReply<Routes["requestOptions"]>> {
-	const options = await generateAuthenticationOptions({
+	const options = await (await webAuthn()).generateAuthenticationOptions({
 		rpID: site.expectedRPID,
 		challenge: makeChallenge(context, "sign-in"),
 		timeout: CHALLENGE_MS,
@@ -124,12 +123,14 @@ export async function signInWithPasskey(
 		.executeTakeFirst();
 	if (!row) throw new Refusal("wrong_passkey");
 	const challenge = expectChallenge(context.secrets, "sign-in");
-	const outcome = await verifyAuthenticationResponse({
-		...site,
-		response: { ...credential, rawId: credential.id, clientExtensionResults: {} },
-		credential: { id: row.credentialId, publicKey: new Uint8Array(row.publicKey), counter: row.counter },
-		expectedChallenge: challenge.check,
-	}).catch((error: unknown) => context.log.info({ err: error }, "A passkey was refused"));
+	const outcome = await (await webAuthn())
+		.verifyAuthenticationResponse({
+			...site,
+			response: { ...credential, rawId: credential.id, clientExtensionResults: {} },
+			credential: { id: row.credentialId, publicKey: new Uint8Array(row.publicKey), counter: row.counter },
+			expectedChallenge: challenge.check,
+		})
+		.catch((error: unknown) => context.log.info({ err: error }, "A passkey was refused"));
 	if (!outcome?.verified) throw new Refusal("wrong_passkey");
 	return database.write(async (tx) => {
 		const stillHeld = await tx.db

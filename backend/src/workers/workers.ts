@@ -23,6 +23,7 @@ interface Thread {
 	/** A worker answers in the order that it was asked. */
 	waiting: { resolve(result: unknown): void; reject(error: unknown): void }[];
 	idleTimer?: NodeJS.Timeout;
+	retire(error?: unknown): void;
 }
 
 /** Keeps long computations off the thread that serves the tills: one thread per file, ended when idle. */
@@ -48,14 +49,16 @@ export class Workers {
 	}
 
 	private start(file: URL): Thread {
-		const thread: Thread = { worker: spawnWorker(file), waiting: [] };
-		const retire = (error: unknown): void => {
+		// Each thread holds tens of megabytes, so those with nothing to do make room.
+		for (const other of this.threads.values()) if (other.waiting.length === 0) other.retire();
+		const retire = (error?: unknown): void => {
 			clearTimeout(thread.idleTimer);
 			if (this.threads.get(file.href) === thread) this.threads.delete(file.href);
 			for (const caller of thread.waiting.splice(0)) caller.reject(error);
 			void thread.worker.terminate();
 		};
 		thread.worker.on("exit", () => retire(new Error("The worker thread ended")));
+		const thread: Thread = { worker: spawnWorker(file), waiting: [], retire };
 		thread.worker.on("error", (error: NodeJS.ErrnoException) =>
 			retire(error.code === "ERR_WORKER_OUT_OF_MEMORY" ? new Refusal("too_much_memory") : error),
 		);
