@@ -57,8 +57,8 @@ export class Workers {
 			for (const caller of thread.waiting.splice(0)) caller.reject(error);
 			void thread.worker.terminate();
 		};
-		thread.worker.on("exit", () => retire(new Error("The worker thread ended")));
 		const thread: Thread = { worker: spawnWorker(file), waiting: [], retire };
+		thread.worker.on("exit", () => retire(new Error("The worker thread ended")));
 		thread.worker.on("error", (error: NodeJS.ErrnoException) =>
 			retire(error.code === "ERR_WORKER_OUT_OF_MEMORY" ? new Refusal("too_much_memory") : error),
 		);
