@@ -8,6 +8,8 @@ export default defineConfig({
 	test: {
 		// Each test opens its own shop; loading the server anew for every file would double the run.
 		isolate: false,
+		// The default leaves a core free, which on two cores is half the machine.
+		maxWorkers: "100%",
 		testTimeout: 90_000,
 		hookTimeout: 90_000,
 		projects: [

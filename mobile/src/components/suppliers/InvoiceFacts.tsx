@@ -2,19 +2,11 @@ import { type SupplierInvoice, supplierInvoiceRoutes } from "@pos/core/api/suppl
 import { isUrgent } from "@pos/core/suppliers/deadline";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { statusTones } from "@/components/documents/labels";
 import { Banner, Button, Card, KeyValue, Row, Stack, toast, toastError } from "@/components/ui";
 import { files } from "@/devices/files";
 import { api } from "@/lib/api";
 import { dayOf, formatBilled, isStuck, StandingBadge } from "./labels";
-
-const deliveryTones = {
-	pending: "info",
-	sent: "info",
-	accepted: "good",
-	rejected: "bad",
-	contingency: "warning",
-	error: "bad",
-} as const;
 
 function Notices({ invoice }: { invoice: SupplierInvoice }): ReactNode {
 	const { t } = useTranslation("suppliers");
@@ -32,7 +24,7 @@ function Notices({ invoice }: { invoice: SupplierInvoice }): ReactNode {
 				<Banner
 					action={isStuck(invoice) ? { label: t("delivery.resend"), onPress: resend } : undefined}
 					message={[t(`delivery.${response.delivery}`), response.authorityMessage].filter(Boolean).join("\n")}
-					tone={deliveryTones[response.delivery]}
+					tone={statusTones[response.delivery]}
 				/>
 			)}
 		</>
