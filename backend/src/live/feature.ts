@@ -7,6 +7,8 @@ import { EventStreams, encodeEvent } from "../http/event-streams";
 import type { Feature } from "../http/feature";
 
 const HEARTBEAT_MS = 15_000;
+/** In a rush of writes, events go out in bunches this far apart, so that devices redraw once for several. */
+const FLUSH_GAP_MS = 40;
 /** Past this many products an event only says that there is something to fetch. */
 const MAX_PUSHED_ITEMS = 100;
 
@@ -35,15 +37,20 @@ export const live: Feature = ({ context, handle }) => {
 	let unsent = "";
 	const changedTopics = new Set<Topic>();
 	let flushing = false;
+	let flushedAt = 0;
+	function flush(): void {
+		flushedAt = performance.now();
+		streams.send(unsent + (changedTopics.size > 0 ? event("changed", [...changedTopics]) : ""));
+		unsent = "";
+		changedTopics.clear();
+		flushing = false;
+	}
 	function flushSoon(): void {
 		if (flushing) return;
 		flushing = true;
-		setImmediate(() => {
-			streams.send(unsent + (changedTopics.size > 0 ? event("changed", [...changedTopics]) : ""));
-			unsent = "";
-			changedTopics.clear();
-			flushing = false;
-		});
+		const waitMs = flushedAt + FLUSH_GAP_MS - performance.now();
+		if (waitMs > 0) setTimeout(flush, waitMs);
+		else setImmediate(flush);
 	}
 
 	catalog.onChange((changes) => {
