@@ -42,7 +42,7 @@ beforeEach(async () => {
 afterAll(() => Promise.all([connections.destroy(), sandbox.close()]));
 
 test("an unknown key and a duplicate, both answered with 400, are not failures", async () => {
-	const [reception, submission] = [client(), sampleSubmission(key)];
+	const [reception, submission] = [client(), await sampleSubmission(key)];
 	await authority({ verdictDelayMs: MINUTE_MS });
 	expect(await reception.query(submission)).toEqual({ state: "unknown" });
 	await reception.submit(submission);
@@ -60,7 +60,7 @@ test.each([
 	[{ warning: true }, "accepted", /\(-\d+\)$/],
 	[{ mode: "error" }, "error", /^null$/],
 ])("with %j the verdict is %s, with its findings in plain lines", async (change, state, words) => {
-	const [reception, submission] = [client(), sampleSubmission(key)];
+	const [reception, submission] = [client(), await sampleSubmission(key)];
 	await authority(change);
 	await reception.submit(submission);
 	const verdict = await reception.query(submission);
@@ -69,7 +69,7 @@ test.each([
 });
 
 test("one token serves many calls, and is renewed when it expires or is turned down", async () => {
-	const [reception, submission] = [client(), sampleSubmission(key)];
+	const [reception, submission] = [client(), await sampleSubmission(key)];
 	const burst = () => Promise.all(Array.from({ length: 8 }, () => reception.query(submission)));
 	expect(await tokenRequestsDuring(burst)).toBe(1);
 	expect(await tokenRequestsDuring(burst)).toBe(0);
@@ -97,11 +97,11 @@ test.each([
 ])("a submission to an authority that is %s fails as %j", async (mode, fault) => {
 	await authority({ mode });
 	const reception = client(mode === "timeout" ? { timeoutMs: 100 } : {});
-	await expect(reception.submit(sampleSubmission(key))).rejects.toMatchObject(fault);
+	await expect(reception.submit(await sampleSubmission(key))).rejects.toMatchObject(fault);
 });
 
 test("the client holds itself to 100 queries a minute, at the real service only", async () => {
-	const submission = sampleSubmission(key);
+	const submission = await sampleSubmission(key);
 	const faultsIn101 = async (reception) =>
 		(await Promise.allSettled(Array.from({ length: 101 }, () => reception.query(submission))))
 			.filter((result) => result.status === "rejected")

@@ -62,8 +62,8 @@ export function sampleDocument({ type = "ticket", lines = [sampleLine()], ...res
 	};
 }
 
-export function sampleSubmission(signingKey) {
+export async function sampleSubmission(signingKey) {
 	const document = sampleDocument();
-	const xml = signedDocumentXml(document, signingKey, Date.now());
+	const xml = await signedDocumentXml(document, signingKey, Date.now());
 	return { key: document.key, xml, issuedAt: document.createdAt, issuer };
 }

@@ -68,21 +68,21 @@ describe("a P12", () => {
 });
 
 describe("a document's XML", () => {
-	test("case 10: text arrives as it was typed, and awkward text is made to fit the schema", () => {
-		const xml = xmlOf({ lines: awkwardLines, customer: { ...customer, name: "Ñ".repeat(150) } });
+	test("case 10: text arrives as it was typed, and awkward text is made to fit the schema", async () => {
+		const xml = await xmlOf({ lines: awkwardLines, customer: { ...customer, name: "Ñ".repeat(150) } });
 		expect(valuesAt(xml, "Detalle")).toEqual([hardText, "😀a.", "Tubo PVC ]]>"]);
 		expect(valuesAt(xml, "CodigoComercial/Codigo")[0]).toHaveLength(20);
 		expect(valuesAt(xml, "UnidadMedidaComercial")).toEqual(["Unidad", "rollo de cien metros"]);
 		expect(valuesAt(xml, "Receptor/Nombre")[0]).toHaveLength(100);
 	});
 
-	test("case 9: the time of issue is Costa Rica's", () => {
-		expect(valuesAt(xmlOf({ createdAt: "2027-01-06T00:30:00Z" }), "FechaEmision")).toEqual([
+	test("case 9: the time of issue is Costa Rica's", async () => {
+		expect(valuesAt(await xmlOf({ createdAt: "2027-01-06T00:30:00Z" }), "FechaEmision")).toEqual([
 			"2027-01-05T18:30:00-06:00",
 		]);
 	});
 
-	test("the summary parts goods from services, and taxed from exempt and exonerated", () => {
+	test("the summary parts goods from services, and taxed from exempt and exonerated", async () => {
 		const exemption = {
 			docType: "04",
 			number: "AL-1",
@@ -96,7 +96,7 @@ describe("a document's XML", () => {
 			sampleLine({ price: 5000, taxRatePct: 0, cabys: "3221000000000" }),
 			sampleLine({ price: 8000, cabys: "6511900009900" }),
 		];
-		const xml = xmlOf({ type: "invoice", customer, exemption, lines });
+		const xml = await xmlOf({ type: "invoice", customer, exemption, lines });
 		const expected = {
 			TarifaExonerada: [9],
 			MontoExoneracion: [1053],
@@ -111,11 +111,11 @@ describe("a document's XML", () => {
 			expect(amountsAt(xml, name), name).toEqual(amounts);
 	});
 
-	test("states credit terms, and the buyer's activity except on a ticket", () => {
-		const xml = xmlOf({ type: "invoice", customer, creditDays: 30, payments: [] });
+	test("states credit terms, and the buyer's activity except on a ticket", async () => {
+		const xml = await xmlOf({ type: "invoice", customer, creditDays: 30, payments: [] });
 		const names = ["CondicionVenta", "PlazoCredito", "MedioPago", "CodigoActividadReceptor"];
 		expect(names.map((name) => valuesAt(xml, name))).toEqual([["02"], ["30"], [], ["4100.0"]]);
-		expect(xmlOf({ customer })).not.toContain("CodigoActividadReceptor");
+		expect(await xmlOf({ customer })).not.toContain("CodigoActividadReceptor");
 	});
 
 	test.each([
@@ -123,8 +123,8 @@ describe("a document's XML", () => {
 		["creditNote", "cancels", "04", "01"],
 		["debitNote", "addsCharges", "04", "02"],
 		["ticket", "replacesRejected", "10", "16"],
-	])("a %s that %s cites its ticket as %s with code %s", (type, purpose, cited, code) => {
-		const xml = xmlOf({ type, reference: { ...sampleDocument(), purpose, reason: "Motivo" } });
+	])("a %s that %s cites its ticket as %s with code %s", async (type, purpose, cited, code) => {
+		const xml = await xmlOf({ type, reference: { ...sampleDocument(), purpose, reason: "Motivo" } });
 		expect([...valuesAt(xml, "TipoDocIR"), ...valuesAt(xml, "InformacionReferencia/Codigo")]).toEqual([
 			cited,
 			code,
@@ -149,11 +149,13 @@ describe("xmlsec1", () => {
 		});
 	}
 
-	test("verifies the four documents and the answer to a supplier, and notices a changed amount", () => {
-		const files = ["ticket", "invoice", "creditNote", "debitNote"].map((type) =>
-			xmlOf({ type, customer, lines: awkwardLines }),
+	test("verifies the four documents and the answer to a supplier, and notices a changed amount", async () => {
+		const files = await Promise.all(
+			["ticket", "invoice", "creditNote", "debitNote"].map((type) =>
+				xmlOf({ type, customer, lines: awkwardLines }),
+			),
 		);
-		for (const xml of [...files, signedReceiverMessageXml(message, key, now)])
+		for (const xml of [...files, await signedReceiverMessageXml(message, key, now)])
 			expect(() => verify(xml)).not.toThrow();
 		expect(() => verify(files[0].replace("1000.00000", "100.00000"))).toThrow();
 	});

@@ -12,7 +12,7 @@ async function delivering(options = {}) {
 	const shop = await testShop(options);
 	const db = shop.context.database.read;
 	const key = await signingKeyFor(shop.context, db, await readCompany(db));
-	const submission = { ...sampleSubmission(key), env: "sandbox" };
+	const submission = { ...(await sampleSubmission(key)), env: "sandbox" };
 	return {
 		shop,
 		submission,

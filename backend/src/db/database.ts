@@ -14,7 +14,7 @@ export interface Database {
 	read: Db;
 	/**
 	 * The only way to change data. No other write runs meanwhile, in any process, so what `work` reads stays true
-	 * until it ends. It must be short, and wait for nothing but `tx.db`.
+	 * until it ends. It must be short, and never wait for the network.
 	 */
 	write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
 	/** The write that announced the signal is answered only after the listener's promise settles. */

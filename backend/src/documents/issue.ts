@@ -13,7 +13,7 @@ import { completeHold } from "../inquiries/holds";
 import { usdRate } from "../lookups/rate";
 import { findUser } from "../staff/users";
 import { addToDailySums } from "../stats/daily-sums";
-import type { Order } from "./draft";
+import type { Draft, Order } from "./draft";
 import { draftNote } from "./draft-note";
 import { draftSale } from "./draft-sale";
 import { recordDocument } from "./record";
@@ -62,6 +62,21 @@ function timeOfSale({ request, overruled }: Submission, now: number, believedSin
 	throw new Refusal("sale_too_old", { field: "soldAt", day: formatDay(shopDay(soldAt)) });
 }
 
+/** What a document does besides being stored: to stock, holds, its quote and the day's sums. */
+async function applyEffects(tx: Tx, { request, company }: Order, draft: Draft): Promise<void> {
+	const { content, warnings } = draft;
+	if (content.type === "quote") {
+		return markOnPaper(
+			tx,
+			content.lines.map((line) => line.productId),
+		);
+	}
+	if (request.holdId && !isNote(request)) await completeHold(tx, request.holdId, content.id);
+	if (content.refDocId && !isNote(request)) await resolveDocument(tx, content.refDocId, "converted");
+	warnings.push(...(await moveGoods(tx, content)));
+	await addToDailySums(tx, company, draft, 1);
+}
+
 /** The whole of a sale, note or quote. If anything in it is refused, no number is taken and no stock moves. */
 export async function issueDocument(
 	context: Context,
@@ -90,18 +105,6 @@ export async function issueDocument(
 		believedSince,
 	};
 	const draft = await (isNote(request) ? draftNote : draftSale)(tx.db, order);
-	const { content, warnings } = draft;
-
-	if (content.type === "quote") {
-		await markOnPaper(
-			tx,
-			content.lines.map((line) => line.productId),
-		);
-	} else {
-		if (request.holdId && !isNote(request)) await completeHold(tx, request.holdId, content.id);
-		if (content.refDocId && !isNote(request)) await resolveDocument(tx, content.refDocId, "converted");
-		warnings.push(...(await moveGoods(tx, content)));
-		await addToDailySums(tx, company, draft, 1);
-	}
-	return { ...(await recordDocument(context, tx, company, draft)), warnings };
+	const meanwhile = (): Promise<void> => applyEffects(tx, order, draft);
+	return { ...(await recordDocument(context, tx, company, draft, { meanwhile })), warnings: draft.warnings };
 }

@@ -13,13 +13,20 @@ import type { Draft } from "./draft";
 import { scheduleCustomerMail } from "./mail";
 import { insertRecord } from "./store";
 
+interface Recording {
+	/** On a reissue: the first document of its chain. */
+	rootId?: string;
+	/** The rest of the transaction's work, done while another thread signs. It may add to the draft's warnings. */
+	meanwhile?(): Promise<void>;
+}
+
 /** Numbers, signs and stores a draft, and writes the jobs that send it. */
 export async function recordDocument(
 	context: Context,
 	tx: Tx,
 	company: Company,
 	draft: Draft,
-	rootId = draft.content.id,
+	{ rootId = draft.content.id, meanwhile }: Recording,
 ): Promise<Document> {
 	const { content, usdToCrc, warnings } = draft;
 	const signingKey = content.type === "quote" ? null : await signingKeyFor(context, tx.db, company);
@@ -40,14 +47,14 @@ export async function recordDocument(
 		authorityMessage: null,
 		resolution: null,
 	};
-	await insertRecord(
-		tx,
-		{ document, warnings, usdToCrc, rootId },
-		signingKey && signedDocumentXml(document, signingKey, tx.now),
-	);
+	const signing = signingKey && signedDocumentXml(document, signingKey, tx.now);
+	// If the work below is refused, nobody waits for the signature.
+	signing?.catch(() => {});
+	await meanwhile?.();
 	if (signingKey) {
 		await scheduleDelivery(tx, document.id);
 		await scheduleCustomerMail(tx, document);
 	}
+	await insertRecord(tx, { document, warnings, usdToCrc, rootId }, signing);
 	return document;
 }

@@ -108,7 +108,7 @@ export async function reissueDocument(
 	};
 	if (correction.lastNumber) await skipUsedNumbers(tx, rejected, correction.lastNumber);
 	await resolveDocument(tx, id, "reissued");
-	return recordDocument(context, tx, company, { content, usdToCrc, warnings: [] }, rootId);
+	return recordDocument(context, tx, company, { content, usdToCrc, warnings: [] }, { rootId });
 }
 
 async function refuseIfChargesRefunded(db: Db, { document: note, rootId }: DocumentRecord): Promise<void> {

@@ -79,7 +79,7 @@ export async function readDocumentFiles(db: Db, id: string): Promise<DocumentFil
 export async function insertRecord(
 	tx: Tx,
 	record: Omit<DocumentRecord, "seq">,
-	xml: string | null,
+	signing: Promise<string> | null,
 ): Promise<void> {
 	const {
 		issuer,
@@ -108,6 +108,7 @@ export async function insertRecord(
 			${head.customerId}, ${head.refDocId}, ${record.rootId === head.id ? null : record.rootId}, ${status},
 			${record.usdToCrc && storeAmount(record.usdToCrc)}, ${JSON.stringify({ ...head, customerName: customer?.name ?? null })})
 		returning seq`.execute(tx.db);
+	const xml = await signing;
 	await sql`insert into "documentBodies" (seq, body, xml) values (${rows[0]?.seq}, ${body}, ${xml && packXml(xml)})`.execute(
 		tx.db,
 	);

@@ -89,7 +89,7 @@ function exemptionReferenceXml({ exemption, exemptTotal }: Document): string {
 }
 
 /** The signed v4.4 file of a ticket, invoice or note. Store and send it untouched. */
-export function signedDocumentXml(document: Document, key: SigningKey, now: number): string {
+export function signedDocumentXml(document: Document, key: SigningKey, now: number): Promise<string> {
 	const { type, issuer, customer, creditDays } = document;
 	if (type === "quote" || !document.key) throw new Error("A quote is not a document for Hacienda");
 	const content =

@@ -21,7 +21,11 @@ export interface ReceiverMessage {
 	consecutive: string;
 }
 
-export function signedReceiverMessageXml(message: ReceiverMessage, key: SigningKey, now: number): string {
+export function signedReceiverMessageXml(
+	message: ReceiverMessage,
+	key: SigningKey,
+	now: number,
+): Promise<string> {
 	// The schema of this one message still takes only digits.
 	if (!/^\d{9,12}$/.test(message.receiverIdNumber)) throw new Refusal("receiver_id_has_letters");
 	const content =

@@ -1,4 +1,5 @@
 import { hash, sign } from "node:crypto";
+import { promisify } from "node:util";
 import { shopTimestamp } from "@pos/core/time";
 import type { SigningKey } from "./signing-key";
 import { escapeText, tag } from "./xml";
@@ -6,6 +7,9 @@ import { escapeText, tag } from "./xml";
 const SCHEMAS = "https://cdn.comprobanteselectronicos.go.cr/xml-schemas";
 const DS = "http://www.w3.org/2000/09/xmldsig#";
 const XADES = "http://uri.etsi.org/01903/v1.3.2#";
+
+/** With a callback, Node signs on its thread pool. */
+const signAside = promisify(sign);
 
 const algorithm = (name: string, uri: string): string => `<ds:${name} Algorithm="${uri}"></ds:${name}>`;
 
@@ -52,7 +56,12 @@ function signedProperties(key: SigningKey, now: number): string {
  * The canonical form of a part declares every namespace that it inherits. Each signed part is written with those
  * declarations, which XML allows, so the text in the file is the text that was hashed.
  */
-export function signedXml(root: string, content: string, key: SigningKey, now: number): string {
+export async function signedXml(
+	root: string,
+	content: string,
+	key: SigningKey,
+	now: number,
+): Promise<string> {
 	const own = `xmlns="${SCHEMAS}/v4.4/${root.charAt(0).toLowerCase()}${root.slice(1)}"`;
 	const inherited = `${own} xmlns:ds="${DS}"`;
 	const start = `<${root} ${own}>${content}`;
@@ -66,7 +75,7 @@ export function signedXml(root: string, content: string, key: SigningKey, now: n
 		`<ds:Reference URI="#key">${digestOf(keyInfo)}</ds:Reference>` +
 		`<ds:Reference Type="http://uri.etsi.org/01903#SignedProperties" URI="#properties">${digestOf(properties)}</ds:Reference>` +
 		"</ds:SignedInfo>";
-	const value = sign("sha256", Buffer.from(signedInfo), key.privateKey).toString("base64");
+	const value = (await signAside("sha256", Buffer.from(signedInfo), key.privateKey)).toString("base64");
 
 	return (
 		`<?xml version="1.0" encoding="utf-8"?>\n${start}` +

@@ -42,7 +42,7 @@ export async function answerInvoice(
 	const signingKey = await signingKeyFor(context, tx.db, company);
 	const consecutive = await takeConsecutive(tx, company, seriesOf[answer]);
 	const message = { answer, reason, consecutive };
-	const xml = signedReceiverMessageXml(
+	const xml = await signedReceiverMessageXml(
 		{ ...invoice, ...message, receiverIdNumber: company.idNumber },
 		signingKey,
 		tx.now,
