@@ -48,6 +48,8 @@ function connect(path: string, pragmas: string[]): Db {
 /** Reads have their own connection, so they never see a transaction that may still roll back. */
 export function openSqlite(path: string): Engine {
 	const writer = connect(path, [
+		// A sale changes a few bytes on each of many pages, and each page is written whole.
+		"page_size = 2048",
 		"journal_mode = WAL",
 		"synchronous = FULL",
 		"fullfsync = ON",

@@ -1,4 +1,4 @@
-import { deflateRawSync, inflateRawSync } from "node:zlib";
+import { brotliCompressSync, brotliDecompressSync, constants } from "node:zlib";
 import type { Document, DocumentSummary, DocumentWarning } from "@pos/core/api/documents";
 import { sequenceOf } from "@pos/core/selling/numbering";
 import { type Selectable, type SelectQueryBuilder, sql } from "kysely";
@@ -18,10 +18,10 @@ export interface DocumentRecord {
 	rootId: string;
 }
 
-// The fastest level already shrinks signed XML to a third, and small tables are quicker to set up.
-export const packXml = (xml: string): Buffer =>
-	deflateRawSync(xml, { level: 1, memLevel: 5, windowBits: 13 });
-export const unpackXml = (packed: Buffer): string => inflateRawSync(packed).toString();
+// The fastest setting takes half of deflate's time, and still shrinks signed XML to two fifths.
+const QUICK_PACKING = { params: { [constants.BROTLI_PARAM_QUALITY]: 0, [constants.BROTLI_PARAM_LGWIN]: 16 } };
+export const packXml = (xml: string): Buffer => brotliCompressSync(xml, QUICK_PACKING);
+export const unpackXml = (packed: Buffer): string => brotliDecompressSync(packed).toString();
 
 export const toSummary = ({ head, status, authorityMessage, resolution }: DocumentRow): DocumentSummary => ({
 	...JSON.parse(head),

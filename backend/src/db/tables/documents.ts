@@ -25,7 +25,7 @@ export interface DocumentsTables {
 		/** The summary's fixed fields, as JSON. */
 		head: string;
 	};
-	/** The rest of the document as JSON, and its signed bytes, deflated. */
+	/** The rest of the document as JSON, and its signed bytes, compressed. */
 	documentBodies: { seq: number; body: string; xml: Buffer | null };
 	documentReplies: { seq: number; xml: Buffer };
 	documentMails: { requestId: string };
