@@ -153,6 +153,8 @@ test("announcements are gathered into one refresh, which brings new customers", 
 	};
 	device.changed.length = 0;
 	await shop.addContact({ name: "Primera", idNumber: "3101000001" });
+	// The server bunches announcements too, so the second is made once the first has arrived.
+	await until(() => heard.includes('"contacts"'));
 	await shop.addContact({ name: "Segunda", idNumber: "3101000002" });
 	await until(() => heard.split('"contacts"').length === 3);
 	await device.engine.catchUp();
